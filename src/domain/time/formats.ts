@@ -1,0 +1,5 @@
+/** How this phone's user writes times and numbers. */
+export interface Formats {
+  readonly uses24HourClock: boolean;
+  readonly decimalSeparator: '.' | ',';
+}
