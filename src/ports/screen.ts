@@ -9,4 +9,6 @@ export interface ScreenPort {
   lock(): boolean;
   /** Works without accessibility on most phones. */
   openShade(): boolean;
+  /** Back, pressed on the launcher. The listener returns true to consume it. Returns the stop. */
+  onBack(listener: () => boolean): () => void;
 }
