@@ -1,0 +1,39 @@
+import { dateKeyOf, localTime } from '../time/local';
+import { type Now, toWallMs } from '../time/now';
+import { SECOND_MS } from '../time/units';
+import { joinDays, type UsageDays } from './days';
+import type { Cursor, Folded } from './fold';
+
+/** The two clocks drift, and Android leaves its log alone for a correction this small. */
+const DRIFT_MS = 2 * SECOND_MS;
+
+/** Where the cursor's instant is in the log now. Android shifts the log when the clock is moved. */
+export function placeInLog(cursor: Cursor, now: Now): number {
+  const shiftedMs = toWallMs(cursor.steadyMs, now);
+  return Math.abs(shiftedMs - cursor.wallMs) > DRIFT_MS ? shiftedMs : cursor.wallMs;
+}
+
+/** Moves the cursor with the log. Stored days keep their dates, so nothing is counted twice. */
+export function followClock(folded: Folded, now: Now): Folded {
+  const wallMs = placeInLog(folded.cursor, now);
+  if (wallMs === folded.cursor.wallMs) return folded;
+  return { cursor: { ...folded.cursor, wallMs }, days: reclaimDaysAhead(folded.days, wallMs, now) };
+}
+
+/**
+ * A clock set ahead and back again leaves use under a date yet to come, and a hole of that length
+ * in today. It is moved into the hole, so that the other day starts at zero.
+ */
+function reclaimDaysAhead(stored: UsageDays, wallMs: number, now: Now): UsageDays {
+  const midnight = localTime(wallMs, now.zone).startOf('day');
+  const date = dateKeyOf(midnight);
+  const roomMs = wallMs - midnight.toMillis() + DRIFT_MS;
+  const days = { ...stored };
+  for (const [otherDate, other] of Object.entries(stored)) {
+    const today = days[date];
+    if (!today || otherDate <= date || today.elapsedMs + other.elapsedMs > roomMs) continue;
+    days[date] = joinDays(today, other);
+    delete days[otherDate];
+  }
+  return days;
+}
