@@ -19,15 +19,15 @@ export interface Content {
 
 const ELLIPSIS = /(…|\.{3})$/;
 
-function tidy(text: string | null): string | null {
+function trimmed(text: string | null): string | null {
   return text?.trim() || null;
 }
 
 function bodyOf(notification: PostedNotification): string[] {
-  const list = notification.textLines.map(tidy).filter((line) => line !== null);
-  const bigText = tidy(notification.bigText);
+  const list = notification.textLines.map(trimmed).filter((line) => line !== null);
+  const bigText = trimmed(notification.bigText);
   const expanded = bigText === null || list.includes(bigText) ? list : [...list, bigText];
-  const text = tidy(notification.text);
+  const text = trimmed(notification.text);
   // The collapsed text is usually a cut of the expanded one.
   const adds = text !== null && !expanded.some((each) => each.includes(text.replace(ELLIPSIS, '')));
   return adds ? [text, ...expanded] : expanded;
@@ -35,13 +35,13 @@ function bodyOf(notification: PostedNotification): string[] {
 
 export function contentOf(notification: PostedNotification): Content {
   const { messages, postedAtMs } = notification;
-  const title = tidy(notification.title);
+  const title = trimmed(notification.title);
   if (messages.length > 0) {
-    const lines = messages.map(({ sender, text, sentAtMs }, index) => {
-      // A photo has no text, but the notification's own describes the newest message.
-      const caption = index === messages.length - 1 ? tidy(notification.text) : null;
-      return { from: tidy(sender), text: tidy(text) ?? caption ?? '', atMs: sentAtMs };
-    });
+    const lines = messages.map(({ sender, text, sentAtMs }) => ({
+      from: trimmed(sender),
+      text: trimmed(text) ?? '(attachment)',
+      atMs: sentAtMs,
+    }));
     return { style: 'conversation', title, postedAtMs, lines };
   }
   const body = bodyOf(notification);

@@ -1,4 +1,6 @@
+import { groupBy } from 'es-toolkit/array';
 import type { AppRef } from '../apps/facts';
+import { appKeyOf } from '../apps/keys';
 import type { Content, Line } from './content';
 
 export const MAX_HELD = 500;
@@ -23,10 +25,22 @@ export interface HeldDraft extends AppRef {
 }
 
 export interface HeldItem extends HeldDraft {
-  /** Grows with age and changes with each new line, so acting on an id never touches unseen text. */
+  /** Changes with each new line, so that acting on an id never touches unseen text. */
   readonly id: number;
 }
 
 export function newLinesOf(item: HeldDraft): readonly Line[] {
   return item.lines.slice(item.announcedLines);
+}
+
+export interface HeldApp {
+  readonly app: AppRef;
+  readonly items: readonly HeldItem[];
+}
+
+/** Keeps the items' order, within an app and between apps. */
+export function byApp(items: readonly HeldItem[]): HeldApp[] {
+  return Object.values(groupBy(items, appKeyOf)).flatMap((group) =>
+    group[0] ? [{ app: group[0], items: group }] : [],
+  );
 }

@@ -1,0 +1,61 @@
+import { hasOneTimeCode } from '../../../src/domain/digest/codes';
+
+test.each([
+  'Your verification code is 482913',
+  '4829 is your Uber code',
+  'G-482913 is your Google verification code.',
+  'Your WhatsApp code: 482-913',
+  'Use 482 913 to get back into your account',
+  '482913',
+  'Bank\n48291',
+  'Login code: 48291. Do not give it to anyone',
+  'Enter 4829 to sign in',
+  'Your PIN for the locker is 12 34 56',
+  'Your Steam Guard code is X7K2P',
+  'Use code a8f3c1 to continue',
+  'Your code: QWERTY',
+  'Slack code QWE-RTY',
+  'Your code is 48\u200b29',
+  'Here is your one-time password',
+  'Your sign-in link',
+  'OTP for your payment of Rs 500 is 4829',
+  'Ihr Bestätigungscode lautet 4829',
+  'Ihre mTAN: 48291377',
+  'Votre code : 4829',
+  'Tu código es 4829',
+  'Il tuo codice è 4829',
+  'Twój kod: 4829',
+  'Vahvistuskoodisi on 4829',
+  'Tek kullanımlık ŞİFRE: 4829',
+  'Mã xác thực của bạn là 4829',
+  'КОД: 4829',
+  'Ο κωδικός σας είναι 4829',
+  'קוד האימות שלך 4829',
+  'رمزك هو ٤٨٢٩',
+  'کد شما ۴۸۲۹',
+  'आपका कोड ४८२९ है',
+  'รหัสของคุณคือ4829',
+  '【淘宝】验证码4829，请勿泄露',
+  '確認番号は４８２９です',
+  '인증번호 [4829]를 입력하세요',
+  'Inombolo yakho ngu-482913',
+])('%j is a code', (text) => {
+  expect(hasOneTimeCode(text)).toBe(true);
+});
+
+test.each([
+  'lunch at 12:30?',
+  'Ann and 1,204 others liked your photo',
+  'Your order #482913 has shipped',
+  'Order 482913 is on its way',
+  'This house sold for $482913',
+  'Use code SAVE20 for 20% off',
+  'The dress code is casual',
+  'Best of 2026: your year in music',
+  'You walked 10432 steps',
+  'Call me on 555-123-4567',
+  'See you on 2027-01-07',
+  'message 4999',
+])('%j is not', (text) => {
+  expect(hasOneTimeCode(text)).toBe(false);
+});
