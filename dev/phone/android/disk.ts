@@ -1,0 +1,100 @@
+import type { Database as Sqlite, SqlJsStatic, Statement } from 'sql.js';
+import type { Database, SqlValue } from '../../../src/ports/database';
+import type { Conditions } from './conditions';
+
+const WRITES = /\b(insert|update|delete|replace|create|drop|alter|vacuum)\b/i;
+const CONNECTION_SETTINGS = /pragma\s+(secure_delete|foreign_keys)\s*=\s*\w+/gi;
+
+/** The launcher's SQLite file, which outlives its processes. */
+export class Disk {
+  /** Counts down with each write; the one that reaches zero fails. */
+  writesUntilFailure = Infinity;
+  private sqlite: Sqlite;
+  private inTransaction = false;
+  private readonly statements = new Map<string, Statement>();
+  private readonly connectionSettings = new Set<string>();
+
+  constructor(
+    private readonly sql: SqlJsStatic,
+    private readonly conditions: Conditions,
+  ) {
+    this.sqlite = new sql.Database();
+  }
+
+  bytes(): Uint8Array {
+    // sql.js exports by closing the connection and opening another.
+    const bytes = this.sqlite.export();
+    this.statements.clear();
+    for (const setting of this.connectionSettings) this.sqlite.exec(setting);
+    return bytes;
+  }
+
+  /** Null leaves an empty file. */
+  replace(bytes: Uint8Array | null): void {
+    this.close();
+    this.sqlite = new this.sql.Database(bytes?.slice());
+  }
+
+  close(): void {
+    this.sqlite.close();
+    this.statements.clear();
+    this.connectionSettings.clear();
+  }
+
+  rollBack(): void {
+    if (!this.inTransaction) return;
+    this.inTransaction = false;
+    this.prepared('ROLLBACK').run();
+  }
+
+  /** `beforeCommit` is the last moment at which a kill undoes a transaction. */
+  port(beforeCommit: () => void): Database {
+    return {
+      execSync: (sql) => {
+        this.admit(sql);
+        this.sqlite.exec(sql);
+        for (const setting of sql.match(CONNECTION_SETTINGS) ?? [])
+          this.connectionSettings.add(setting);
+      },
+      runSync: (sql, params) => {
+        this.admit(sql);
+        this.prepared(sql).run(params);
+        return { changes: this.sqlite.getRowsModified() };
+      },
+      getAllSync: <Row>(sql: string, params: SqlValue[]) => {
+        this.admit(sql);
+        const statement = this.prepared(sql);
+        const rows: Row[] = [];
+        statement.bind(params);
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        return rows;
+      },
+      withTransactionSync: (task) => {
+        this.admit('BEGIN');
+        this.prepared('BEGIN').run();
+        this.inTransaction = true;
+        try {
+          task();
+          beforeCommit();
+          this.prepared('COMMIT').run();
+          this.inTransaction = false;
+        } finally {
+          this.rollBack();
+        }
+      },
+    };
+  }
+
+  private admit(sql: string): void {
+    if (this.conditions.databaseUnreadable) throw new Error('disk I/O error');
+    if (WRITES.test(sql) && (--this.writesUntilFailure === 0 || this.conditions.diskFull)) {
+      throw new Error('database or disk is full');
+    }
+  }
+
+  private prepared(sql: string): Statement {
+    const statement = this.statements.get(sql) ?? this.sqlite.prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
+  }
+}
