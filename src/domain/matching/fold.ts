@@ -11,8 +11,16 @@ const TRADE_MARKS = /[™℠]/g;
  * Marks that people leave out when they type: accents, and the vowel points of Hebrew and Arabic.
  * The marks of kana, Devanagari, Thai and their kin spell the word, so they stay.
  */
-const OPTIONAL_MARKS =
-  /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe20-\ufe2f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f]|[\u0670\u0640\u02b9-\u02bf]/g;
+const OPTIONAL_MARKS = new RegExp(
+  [
+    '[\\u0300-\\u036f]', // accents
+    '[\\u02b9-\\u02bf]', // apostrophes that count as letters, as in Hawaiʻi
+    '[\\u20d0-\\u20ff]', // the frame of a keycap emoji
+    '[\\u0591-\\u05bd]|[\\u05bf-\\u05c7]', // Hebrew
+    '[\\u064b-\\u065f]|\\u0670|\\u0640', // Arabic
+  ].join('|'),
+  'g',
+);
 
 /** Letters that Unicode does not take apart. */
 const PLAIN_LETTERS: Readonly<Record<string, string>> = {

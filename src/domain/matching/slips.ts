@@ -11,7 +11,7 @@ const NEIGHBOURS: ReadonlyMap<string, string> = new Map(KEYBOARDS.flatMap(neighb
 
 function neighboursOn(rows: readonly string[]): [letter: string, neighbours: string][] {
   const keys = rows.flatMap((letters, y) =>
-    [...letters].map((letter, column) => ({ letter, x: column - letters.length / 2, y })),
+    letters.split('').map((letter, column) => ({ letter, x: column - letters.length / 2, y })),
   );
   return keys.map((key) => {
     const around = keys.filter(
