@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { FlatList, type FlatListProps, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { SPACE } from '../theme/metrics';
+import { Screen } from './Screen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface PageProps {
+  readonly title: string;
+  /** At the right of the header: a plain `Button`. */
+  readonly action?: ReactNode;
+  /** Stays at the bottom, above the keyboard: a `ButtonRow` or a search field. */
+  readonly footer?: ReactNode;
+  readonly testID?: string;
+  /** Goes back through the navigator unless given. */
+  readonly onBack?: () => void;
+  readonly children?: ReactNode;
+}
+
+function Scaffold({ title, action, footer, testID, onBack, children }: PageProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen testID={testID}>
+      <View style={styles.header}>
+        <Touchable
+          aria-label="back"
+          onPress={onBack ?? (() => navigation.goBack())}
+          style={styles.back}
+        >
+          <Text>{'<'}</Text>
+        </Touchable>
+        <Text role="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Screen>
+  );
+}
+
+export function Page({ children, ...scaffold }: PageProps): ReactNode {
+  return (
+    <Scaffold {...scaffold}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+    </Scaffold>
+  );
+}
+
+type ListPageProps<T> = Omit<PageProps, 'children'> & FlatListProps<T>;
+
+/** A page whose rows are drawn only as they scroll into view. */
+export function ListPage<T>({
+  title,
+  action,
+  footer,
+  testID,
+  onBack,
+  ...list
+}: ListPageProps<T>): ReactNode {
+  return (
+    <Scaffold {...{ title, action, footer, testID, onBack }}>
+      <FlatList keyboardShouldPersistTaps="handled" initialNumToRender={16} {...list} />
+    </Scaffold>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACE.tight,
+    paddingRight: SPACE.small,
+    borderBottomWidth: 1,
+    borderColor: theme.rule,
+  },
+  back: { paddingHorizontal: SPACE.gutter },
+  title: { flex: 1 },
+  content: { paddingTop: SPACE.small, paddingBottom: SPACE.section },
+  footer: { paddingVertical: SPACE.small, borderTopWidth: 1, borderColor: theme.rule },
+}));

@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { UnistylesRuntime, useUnistyles } from 'react-native-unistyles';
+import { PALETTES } from './palettes';
+import { ChosenTextScale, TEXT_SCALES } from './textScale';
+
+interface Props {
+  readonly mode: 'dark' | 'light' | 'system';
+  readonly scheme: 'green' | 'mono' | 'amber';
+  readonly textSize: keyof typeof TEXT_SCALES;
+  readonly children: ReactNode;
+}
+
+export function ThemeProvider({ mode, scheme, textSize, children }: Props): ReactNode {
+  const { rt } = useUnistyles();
+  const isLight = (mode === 'system' ? rt.colorScheme : mode) === 'light';
+  const themeName = `${scheme}-${isLight ? 'light' : 'dark'}` as const;
+
+  useLayoutEffect(() => {
+    UnistylesRuntime.setTheme(themeName);
+    UnistylesRuntime.setRootViewBackgroundColor(PALETTES[themeName].ground);
+  }, [themeName]);
+
+  return (
+    <ChosenTextScale value={TEXT_SCALES[textSize]}>
+      <StatusBar style={isLight ? 'dark' : 'light'} />
+      {children}
+    </ChosenTextScale>
+  );
+}
