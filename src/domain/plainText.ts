@@ -9,13 +9,17 @@ function digitValue(digit: string): string {
   return String((code - runStart) % 10);
 }
 
+/** Copied text often brings direction marks and zero-width spaces along. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 /**
  * Spells digits, dashes, separators and spaces in ASCII, whichever keyboard or clipboard they came
  * from. Not NFKC, which would turn 2² into 22.
  */
 export function plainText(text: string): string {
-  return text
-    .replace(/\p{Cf}/gu, '')
+  return withoutInvisibles(text)
     .replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .replace(/(?!\d)\p{Nd}/gu, digitValue)
     .replace(/[\p{Pd}−]/gu, '-')

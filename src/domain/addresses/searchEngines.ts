@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '../plainText';
 import { ok, type Result, refuse } from '../result';
 import { encodeText } from './encodeText';
 
@@ -29,7 +30,7 @@ export function searchUrl(template: string, text: string): string {
 /** The template to store. Its case is kept, but for the scheme: Android knows only lower-case ones. */
 export function checkTemplate(text: string): Result<string> {
   if (text.length > MAX_TEMPLATE_LENGTH) return refuse('too long');
-  const template = text.replace(/\p{Cf}/gu, '').trim();
+  const template = withoutInvisibles(text).trim();
   const [, scheme, host = ''] = WEB_TEMPLATE.exec(template) ?? [];
   if (!scheme) return refuse('must start with https:// or http://');
   if (!template.includes(QUERY_MARK)) return refuse('needs %s where the search text goes');
