@@ -29,7 +29,7 @@ function digitCount(number: string): number {
 /** Whether text that is meant to be dialled is a number rather than a name. */
 export function isPhoneNumber(text: string): boolean {
   const number = tidy(text);
-  return WRITTEN_NUMBER.test(number) && digitCount(number) > 0;
+  return WRITTEN_NUMBER.test(number) && digitCount(number) > 1;
 }
 
 /** Whether a line with no command is a phone number, rather than a sum, a price or a year. */
@@ -71,6 +71,17 @@ export function dialledKeys(number: string): string {
   return tidy(number)
     .replace(/^((?:\+|00)\d{1,3}) ?\(0\)/, '$1')
     .replace(/[()./ -]/g, '');
+}
+
+function addsCountryCode(longer: string, shorter: string): boolean {
+  const national = shorter.replace(/^0{1,2}/, '');
+  return longer.endsWith(national) && /^\+\d{0,3}$/.test(longer.slice(0, -national.length));
+}
+
+/** Messaging apps save a contact's number a second time, with its country code. */
+export function isSameNumber(one: string, other: string): boolean {
+  const [a, b] = [dialledKeys(one), dialledKeys(other)];
+  return a === b || addsCountryCode(a, b) || addsCountryCode(b, a);
 }
 
 export function numberUri(scheme: 'tel' | 'smsto', number: string): string {

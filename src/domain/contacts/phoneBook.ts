@@ -1,0 +1,90 @@
+import { uniq, uniqWith } from 'es-toolkit/array';
+import { dialledKeys, isSameNumber } from '../addresses/phoneNumber';
+import { wordsOf } from '../matching/fold';
+import type { Contact, ContactNumber } from './facts';
+
+/** Everything saved under one name. Each account on a phone may hold its own copy of a person. */
+export interface Person {
+  readonly name: string;
+  readonly foldedName: string;
+  /** The name from each of its words on, without spaces, so that `obrien` finds Sean O'Brien. */
+  readonly keys: readonly string[];
+  readonly numbers: readonly ContactNumber[];
+}
+
+export interface Recipient extends ContactNumber {
+  readonly name: string;
+}
+
+/** People in alphabetical order, filed under the first letter of each word of their names. */
+export type PhoneBook = ReadonlyMap<string, readonly Person[]>;
+
+function peopleOf(contacts: readonly Contact[]): Person[] {
+  const numbersByName = new Map<string, ContactNumber[]>();
+  for (const { name, numbers } of contacts) {
+    numbersByName.set(name, [...(numbersByName.get(name) ?? []), ...numbers]);
+  }
+  return Array.from(numbersByName, ([name, numbers]) => {
+    const words = wordsOf(name);
+    const keys = words.map((_, first) => words.slice(first).join(''));
+    return { name, numbers, keys, foldedName: words.join(' ') };
+  }).sort((a, b) => Number(a.foldedName > b.foldedName) - Number(a.foldedName < b.foldedName));
+}
+
+export function toPhoneBook(contacts: readonly Contact[]): PhoneBook {
+  const book = new Map<string, Person[]>();
+  for (const person of peopleOf(contacts)) {
+    for (const letter of uniq(person.keys.map((key) => key.charAt(0)))) {
+      const page = book.get(letter) ?? [];
+      page.push(person);
+      book.set(letter, page);
+    }
+  }
+  // Contacts with no name.
+  book.delete('');
+  return book;
+}
+
+/** Each word must begin a word of its own. Longer words choose first, as they fit fewer. */
+function fits(person: Person, longestFirst: readonly string[]): boolean {
+  const taken: number[] = [];
+  return longestFirst.every((word) => {
+    const at = person.keys.findIndex(
+      (key, index) => key.startsWith(word) && !taken.includes(index),
+    );
+    taken.push(at);
+    return at >= 0;
+  });
+}
+
+/**
+ * Everyone whose words begin with those typed, in any order; names that begin so come first. There
+ * are no slips or scattered letters, since a wrong guess rings someone. A whole name rules out those
+ * that only begin alike: `ann` is Ann rather than Anna, but may still be Ann Lee.
+ */
+export function findPeople(book: PhoneBook, text: string): readonly Person[] {
+  const words = wordsOf(text);
+  const folded = words.join(' ');
+  const longestFirst = [...words].sort((a, b) => b.length - a.length);
+  const leading: Person[] = [];
+  const others: Person[] = [];
+  for (const person of book.get(folded.charAt(0)) ?? []) {
+    if (person.foldedName.startsWith(folded)) leading.push(person);
+    else if (fits(person, longestFirst)) others.push(person);
+  }
+  const people = leading.concat(others);
+  const isWholeName = leading[0]?.foldedName === folded;
+  return isWholeName ? people.filter((person) => hasWholeWords(person, folded)) : people;
+}
+
+export function hasWholeWords(person: Person, foldedWords: string): boolean {
+  return ` ${person.foldedName} `.includes(` ${foldedWords} `);
+}
+
+export function recipientsOf({ name, numbers }: Person): Recipient[] {
+  const usable = numbers.filter(({ number }) => dialledKeys(number) !== '');
+  return uniqWith(usable, (a, b) => isSameNumber(a.number, b.number)).map((saved) => ({
+    ...saved,
+    name,
+  }));
+}
