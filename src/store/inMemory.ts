@@ -1,0 +1,59 @@
+import type { Row, Store as TinyStore, Value as TinyValue } from 'tinybase/store';
+import type { Table, TableDefinition, Value, ValueDefinition } from './definitions';
+
+/**
+ * TinyBase copies on every read. Snapshots, by definition, make reads free and let callers tell
+ * by identity that nothing has changed.
+ */
+export type Snapshots = Map<TableDefinition | ValueDefinition, unknown>;
+
+function snapshotOf<T>(
+  snapshots: Snapshots,
+  key: TableDefinition | ValueDefinition,
+  read: () => T,
+): T {
+  if (!snapshots.has(key)) snapshots.set(key, read());
+  return snapshots.get(key) as T;
+}
+
+// Writes pass their schema first, so that nothing is stored which the next start would refuse.
+
+export function tableInMemory(
+  tiny: TinyStore,
+  snapshots: Snapshots,
+  name: string,
+  definition: TableDefinition,
+): Table<string, object> {
+  const read = (): Map<string, object> =>
+    new Map(tiny.getRowIds(name).map((id) => [id, tiny.getRow(name, id)]));
+  const all = (): Map<string, object> => snapshotOf(snapshots, definition, read);
+  return {
+    all,
+    get: (id) => all().get(id),
+    ids: () => tiny.getRowIds(name),
+    set(id, row) {
+      tiny.setRow(name, definition.id.parse(id), definition.row.parse(row) as Row);
+      snapshots.delete(definition);
+    },
+    delete(id) {
+      tiny.delRow(name, id);
+      snapshots.delete(definition);
+    },
+  };
+}
+
+export function valueInMemory(
+  tiny: TinyStore,
+  snapshots: Snapshots,
+  name: string,
+  definition: ValueDefinition,
+): Value<unknown> {
+  const read = (): unknown => (tiny.hasValue(name) ? tiny.getValue(name) : definition.initial);
+  return {
+    get: () => snapshotOf(snapshots, definition, read),
+    set(value) {
+      tiny.setValue(name, definition.schema.parse(value) as TinyValue);
+      snapshots.delete(definition);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export const digestTables = {};
+
+export const digestValues = {};

@@ -1,0 +1,3 @@
+export const restrictionTables = {};
+
+export const restrictionValues = {};

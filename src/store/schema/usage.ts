@@ -1,0 +1,3 @@
+export const usageTables = {};
+
+export const usageValues = {};
