@@ -1,0 +1,25 @@
+import { isEqual } from 'es-toolkit/predicate';
+import type { AppKey } from '../../domain/apps/keys';
+import type { Result } from '../../domain/result';
+import { type AppChoices, DEFAULT_CHOICES } from '../../store/schema/apps';
+import type { Launcher } from '../core/context';
+import { save } from '../core/save';
+
+export function choicesOf(launcher: Launcher, app: AppKey): AppChoices {
+  return launcher.store.tables.choices.get(app) ?? DEFAULT_CHOICES;
+}
+
+export function changeChoices(
+  launcher: Launcher,
+  apps: readonly AppKey[],
+  change: Partial<AppChoices>,
+): Result {
+  const { choices } = launcher.store.tables;
+  const rows = apps.map((app) => [app, { ...choicesOf(launcher, app), ...change }] as const);
+  return save(launcher, () => {
+    for (const [app, row] of rows) {
+      if (isEqual(row, DEFAULT_CHOICES)) choices.delete(app);
+      else choices.set(app, row);
+    }
+  });
+}

@@ -1,0 +1,76 @@
+import { compact } from '../../domain/matching/fold';
+import type { Launcher } from '../core/context';
+import { memory } from '../core/memory';
+import { type Line, print } from './output';
+
+/** More than this would push the start of the list out of the output. */
+const MAX_CHOICES = 20;
+
+export interface Choice {
+  /** What choosing it does, as the top suggestion will say. */
+  readonly text: string;
+  run(): void;
+}
+
+const question = memory((): { answers: ReadonlyMap<string, Choice> } => ({ answers: new Map() }));
+
+/** A question stands for one line only, so that a stray "yes" never confirms an old one. */
+export function dropQuestion(launcher: Launcher): void {
+  question(launcher).answers = new Map();
+}
+
+export function answerFor(launcher: Launcher, typed: string): Choice | undefined {
+  const { answers } = question(launcher);
+  // Without the test, "1+2" would read as choice 12.
+  const isOneWord = /^\s*[\p{L}\p{N}]+[.!)]?\s*$/u.test(typed);
+  return answers.size > 0 && isOneWord ? answers.get(compact(typed)) : undefined;
+}
+
+/** Lists the choices numbered, and takes a number or a tap. */
+export function askWhich(launcher: Launcher, choices: readonly Choice[]): void {
+  const answers = new Map(
+    choices.slice(0, MAX_CHOICES).map((choice, index) => [String(index + 1), choice]),
+  );
+  question(launcher).answers = answers;
+  const lines = [...answers].map(
+    ([number, choice]): Line => ({
+      text: `${number}. ${choice.text}`,
+      onTap: () => tap(launcher, number, choice),
+    }),
+  );
+  const unlisted = choices.length - answers.size;
+  print(launcher, ...lines, ...(unlisted > 0 ? [`and ${unlisted} more: type more letters`] : []));
+}
+
+/** Waits for "yes", typed or tapped. */
+export function askYes(launcher: Launcher, yes: Choice, onNo?: () => void): void {
+  const no: Choice = {
+    text: 'cancel',
+    run() {
+      onNo?.();
+      print(launcher, 'cancelled');
+    },
+  };
+  const answers = new Map(Object.entries({ yes, no }));
+  question(launcher).answers = answers;
+  const items = [...answers].map(([word, choice]) => ({
+    text: word,
+    onTap: () => tap(launcher, word, choice),
+  }));
+  print(launcher, { text: '', items });
+}
+
+/** Waits for a word that has to be typed. */
+export function askToType(launcher: Launcher, word: string, choice: Choice): void {
+  question(launcher).answers = new Map([[word, choice]]);
+  print(launcher, `type "${word}" to confirm`);
+}
+
+function tap(launcher: Launcher, word: string, choice: Choice): void {
+  if (question(launcher).answers.get(word) !== choice) {
+    print(launcher, 'that question has passed');
+    return;
+  }
+  dropQuestion(launcher);
+  choice.run();
+}

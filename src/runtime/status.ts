@@ -1,0 +1,37 @@
+import { plural } from '../domain/plural';
+import type { Launcher } from './core/context';
+import { digestStatus } from './digest/status';
+import { askPermission, PERMISSIONS, permissionState } from './permissions';
+import type { Line, Status } from './prompt/output';
+import { restrictionStatus } from './restrictions/status';
+import { sessionStatus } from './sessions/sessions';
+
+export function statusOf(launcher: Launcher): Status {
+  const parts = [restrictionStatus(launcher), sessionStatus(launcher), digestStatus(launcher)];
+  return {
+    running: parts.flatMap((part) => part.running),
+    problems: [
+      ...(launcher.store.problem ? storageProblems(launcher) : []),
+      ...deadServices(launcher),
+      ...parts.flatMap((part) => part.problems),
+    ],
+  };
+}
+
+export function storageProblems({ store }: Launcher): Line[] {
+  if (store.problem) {
+    return [{ text: store.problem, hint: 'it is kept as it is, and apps still open' }];
+  }
+  if (store.damagedCount === 0) return [];
+  return [{ text: `${plural(store.damagedCount, 'damaged record')} set aside` }];
+}
+
+function deadServices(launcher: Launcher): Line[] {
+  return (['accessibility', 'listener'] as const)
+    .filter((service) => permissionState(launcher, service) === 'disconnected')
+    .map((service) => ({
+      text: `${PERMISSIONS[service].title} is not connected`,
+      hint: 'turn it off and on',
+      onTap: () => askPermission(launcher, service),
+    }));
+}
