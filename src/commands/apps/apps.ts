@@ -1,0 +1,102 @@
+import { type Entry, isShortcut } from '../../domain/apps/entries';
+import { plural } from '../../domain/plural';
+import { allApps } from '../../runtime/apps/catalog';
+import { changeChoices, choicesOf } from '../../runtime/apps/choices';
+import { showInfo, uninstall } from '../../runtime/apps/manage';
+import { pin, pinsOf, unpin } from '../../runtime/apps/pins';
+import { addedShortcuts } from '../../runtime/apps/shortcuts';
+import type { Launcher } from '../../runtime/core/context';
+import { report } from '../../runtime/prompt/output';
+import { type Command, form } from '../command';
+import { entry } from '../params/entries';
+import { listOf } from '../params/list';
+import { word } from '../params/param';
+import { appsOf, namesOf, type Target, targets } from '../params/targets';
+import { printEntries } from './lists';
+
+function appsWhere(launcher: Launcher, hidden: boolean): Entry[] {
+  return [...allApps(launcher), ...addedShortcuts(launcher)].filter(
+    ({ app }) => choicesOf(launcher, app).hidden === hidden,
+  );
+}
+
+function list(launcher: Launcher, hidden: boolean): void {
+  const entries = appsWhere(launcher, hidden);
+  printEntries(launcher, plural(entries.length, hidden ? 'hidden app' : 'app'), entries);
+}
+
+function setHidden(launcher: Launcher, chosen: readonly Target[], hidden: boolean): void {
+  const saved = changeChoices(launcher, appsOf(chosen), { hidden });
+  report(launcher, saved, `${hidden ? 'hid' : 'unhid'} ${namesOf(chosen)}`);
+}
+
+export const appCommands: readonly Command[] = [
+  {
+    name: 'apps',
+    summary: 'list your apps',
+    forms: [
+      form([], (launcher) => list(launcher, false)),
+      form([word('hidden')], (launcher) => list(launcher, true)),
+    ],
+    examples: ['apps', 'apps hidden'],
+  },
+  {
+    name: 'pin',
+    summary: 'keep an app on the home screen',
+    forms: [
+      form([listOf(entry({ wholeApp: false }), '<app>')], (launcher, entries) =>
+        report(launcher, pin(launcher, entries), `pinned ${namesOf(entries)}`),
+      ),
+    ],
+    examples: ['pin calendar', 'pin maps, whatsapp'],
+  },
+  {
+    name: 'unpin',
+    summary: 'take an app off the home screen',
+    forms: [
+      form([listOf(entry({ wholeApp: false, likely: pinsOf }), '<app>')], (launcher, entries) =>
+        report(launcher, unpin(launcher, entries), `unpinned ${namesOf(entries)}`),
+      ),
+    ],
+    examples: ['unpin calendar'],
+  },
+  {
+    name: 'hide',
+    summary: 'stop suggesting an app',
+    forms: [form([targets()], (launcher, chosen) => setHidden(launcher, chosen, true))],
+    examples: ['hide reddit'],
+  },
+  {
+    name: 'unhide',
+    summary: 'suggest a hidden app again',
+    forms: [
+      form(
+        [targets((launcher) => appsWhere(launcher, true).map(({ app }) => app))],
+        (launcher, chosen) => setHidden(launcher, chosen, false),
+      ),
+    ],
+    examples: ['unhide reddit'],
+  },
+  {
+    name: 'info',
+    summary: "open Android's page for an app",
+    forms: [
+      form([entry({ wholeApp: true })], (launcher, app) =>
+        report(launcher, showInfo(launcher, app)),
+      ),
+    ],
+    examples: ['info calendar'],
+  },
+  {
+    name: 'uninstall',
+    summary: 'remove an app or an added shortcut',
+    forms: [
+      form([entry({ wholeApp: false })], (launcher, chosen) => {
+        // Android confirms, and reports on, the removal of an app.
+        const confirmation = isShortcut(chosen.target) ? [`removed ${chosen.title}`] : [];
+        report(launcher, uninstall(launcher, chosen), ...confirmation);
+      }),
+    ],
+    examples: ['uninstall pinterest'],
+  },
+];

@@ -1,0 +1,75 @@
+import type { Entry } from '../../domain/apps/entries';
+import type { Tier } from '../../domain/matching/matcher';
+import { MAX_SESSION_MS } from '../../domain/sessions/lengths';
+import { choicesOf } from '../../runtime/apps/choices';
+import { launch } from '../../runtime/apps/launch';
+import { isPaused } from '../../runtime/apps/profiles';
+import { type Found, findEntries } from '../../runtime/apps/search';
+import type { Launcher } from '../../runtime/core/context';
+import { print } from '../../runtime/prompt/output';
+import { blockNote } from '../../runtime/restrictions/gate';
+import { duration } from '../params/time';
+import { MAX_SUGGESTIONS, type Suggestion } from './suggestion';
+import type { Words } from './words';
+
+const sessionLength = duration({ maxMs: MAX_SESSION_MS });
+
+export interface AppRow extends Suggestion {
+  readonly entry: Entry;
+  readonly tier: Tier;
+  /** The part of the line that named the app. */
+  readonly typedName: string;
+}
+
+export function appRows(launcher: Launcher, text: string): AppRow[] {
+  return findEntries(launcher, text, MAX_SUGGESTIONS - 1).map((found) =>
+    toRow(launcher, found, text),
+  );
+}
+
+/** `<app> <duration>`. The longest duration wins, so that "1h 30m" is not read as "30m". */
+export function sessionRows(launcher: Launcher, words: Words): AppRow[] {
+  for (
+    let from = Math.max(1, words.count - sessionLength.maxWords);
+    from < words.count;
+    from += 1
+  ) {
+    const length = sessionLength.read(launcher, words.slice(from));
+    if (length.kind === 'value') {
+      return appRows(launcher, words.slice(0, from)).map((row) => ({
+        ...row,
+        text: `${row.text} for ${length.shown}`,
+        completion: `${row.text} ${length.shown}`,
+        run: () => launch(launcher, row.entry, { durationMs: length.value }),
+      }));
+    }
+    if (length.kind === 'refused') {
+      const [best] = appRows(launcher, words.slice(0, from));
+      const run = (): void => print(launcher, length.reply);
+      return best ? [{ ...best, text: length.reply.text, note: best.text, echoes: true, run }] : [];
+    }
+  }
+  return [];
+}
+
+function toRow(launcher: Launcher, { entry, tier }: Found, typedName: string): AppRow {
+  return {
+    text: entry.title,
+    note: noteOn(launcher, entry),
+    completion: `${entry.title} `,
+    entry,
+    entries: [entry],
+    tier,
+    typedName,
+    run: () => launch(launcher, entry),
+  };
+}
+
+/** Whatever will stand between Enter and the app. */
+function noteOn(launcher: Launcher, entry: Entry): string | undefined {
+  const blocked = blockNote(launcher, entry.app);
+  if (blocked) return blocked;
+  if (isPaused(launcher, entry)) return 'work apps are paused';
+  const { pauseSeconds } = choicesOf(launcher, entry.app);
+  return pauseSeconds > 0 ? `${pauseSeconds}s pause` : undefined;
+}

@@ -1,0 +1,63 @@
+import type { Launcher } from '../../runtime/core/context';
+import { isPro, proLine } from '../../runtime/entitlement/pro';
+import { isWorking, permissionLine } from '../../runtime/permissions';
+import { type Line, print } from '../../runtime/prompt/output';
+import { askWhich } from '../../runtime/prompt/questions';
+import { type Command, usageOf } from '../command';
+import { type FormReading, readArguments } from './arguments';
+import { attempt } from './attempt';
+import type { Suggestion } from './suggestion';
+import type { Words } from './words';
+
+export interface CommandRow extends Suggestion {
+  /** The arguments are all there, whether or not they can be used. */
+  readonly isComplete: boolean;
+}
+
+/** What Enter will do with a line that begins with this command's name. */
+export function commandRow(launcher: Launcher, command: Command, words: Words): CommandRow {
+  const read = readArguments(launcher, command, words);
+  const row = { isComplete: read !== null, echoes: true };
+  const gate = closedGate(launcher, command, read);
+  if (gate)
+    return { ...row, text: words.slice(0), note: gate.text, run: () => print(launcher, gate) };
+  if (!read) {
+    const usages = command.forms.map((form) => `usage: ${usageOf(command, form)}`);
+    const withArguments = command.forms.findIndex((form) => form.params.length > 0);
+    const text = usages[Math.max(0, withArguments)] ?? command.name;
+    const completion = words.count === 1 ? `${command.name} ` : undefined;
+    return { ...row, text, completion, run: () => print(launcher, ...usages) };
+  }
+
+  const run = (): void => carryOut(launcher, read);
+  const { reading } = read;
+  if (reading.kind === 'refused') return { ...row, text: reading.reply.text, run };
+  if (reading.kind !== 'value') return { ...row, text: words.slice(0), note: 'choose which', run };
+  const text = `${command.name} ${reading.shown}`.trim();
+  const note = reading.shown ? undefined : command.summary;
+  return { ...row, text, note, entries: reading.entries, run };
+}
+
+/** `Pro feature` comes before any check of the arguments. */
+function closedGate(launcher: Launcher, command: Command, read: FormReading | null): Line | null {
+  const isPaid = read ? read.form.paid : command.forms.some((form) => form.paid);
+  if (isPaid && !isPro(launcher)) return proLine(launcher);
+  const needs = read?.form.needs;
+  return needs && !isWorking(launcher, needs) ? permissionLine(launcher, needs) : null;
+}
+
+function carryOut(launcher: Launcher, { form, reading }: FormReading): void {
+  if (reading.kind === 'value') {
+    attempt(launcher, () => form.run(launcher, ...reading.value));
+  } else if (reading.kind === 'refused') {
+    print(launcher, reading.reply);
+  } else if (reading.kind === 'ambiguous') {
+    askWhich(
+      launcher,
+      reading.options.map((option) => ({
+        text: option.text,
+        run: () => carryOut(launcher, { form, reading: option.read() }),
+      })),
+    );
+  }
+}
