@@ -25,9 +25,9 @@ function paletteOf(ink: string, ground: string): Palette {
     ground,
     ink,
     // Dark ink loses contrast on paper sooner than bright ink does on black.
-    dim: mix(ink, ground, ground === BLACK ? 0.66 : 0.83),
+    dim: mix(ink, ground, ground === BLACK ? 0.68 : 0.83),
     rule: mix(ink, ground, 0.24),
-    wash: mix(ink, ground, ground === BLACK ? 0.12 : 0.055),
+    wash: mix(ink, ground, ground === BLACK ? 0.11 : 0.055),
   };
 }
 
