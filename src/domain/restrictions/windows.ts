@@ -19,7 +19,7 @@ export const REPEAT_DAYS = 15;
 /** Finds windows as seen from one instant. Each local day is worked out once, for all schedules. */
 export function windowsFrom(wallMs: number, zone: Zone): WindowFinder {
   // Counting from an earlier day gives a repeated midnight its first instant.
-  const earlier = localTime(wallMs, zone).minus({ days: 2 });
+  const earlier = localTime(wallMs, zone).minus({ days: 2 }).startOf('day');
   const midnight = memoize((day: number) => earlier.plus({ days: day + 2 }).startOf('day'));
 
   function instant(day: number, minuteOfDay: number): number {
