@@ -1,11 +1,12 @@
 import { IANAZone } from 'luxon';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
-import { formatAgainstPrior, formatUsage, textBar } from '../../src/domain/usage/figures';
+import { chart } from '../../src/domain/usage/chart';
+import { daysUpTo } from '../../src/domain/usage/days';
+import { formatAgainstPrior, formatUsage } from '../../src/domain/usage/figures';
 import { compareWeeks, lastSummaryTime } from '../../src/domain/usage/week';
 import { at, BERLIN, EMPTY, read, visit } from './support/usageLog';
 
-const summaryBefore = (iso) =>
-  lastSummaryTime({ wallMs: at(iso), steadyMs: 0, zone: IANAZone.create(BERLIN) });
+const summaryBefore = (iso) => lastSummaryTime(at(iso), IANAZone.create(BERLIN));
 
 test.each([
   [0, 0, '0 min, 0 opens'],
@@ -17,13 +18,21 @@ test.each([
   expect(formatUsage({ foregroundMs, opens })).toBe(text);
 });
 
-test.each([
-  [0, 0, '          '],
-  [1, 9000, '▏         '],
-  [25, 100, '██▌       '],
-  [100, 100, '██████████'],
-])('%d of %d is drawn as "%s"', (ms, fullMs, bar) => {
-  expect(textBar(ms, fullMs)).toBe(bar);
+test('bars are drawn against the longest day, and a day without data is not averaged', () => {
+  const days = {
+    '2027-01-07': { totalMs: 0 },
+    '2027-01-08': { totalMs: 3000 },
+    '2027-01-09': { totalMs: 2 * HOUR_MS },
+    '2027-01-10': { totalMs: 25 * MINUTE_MS },
+  };
+  expect(chart(days, daysUpTo(summaryBefore('2027-01-11'), 5), (day) => day.totalMs)).toEqual([
+    { text: 'wed              no data', spoken: 'Wednesday, no data' },
+    { text: 'thu              0 min', spoken: 'Thursday, 0 min' },
+    { text: 'fri ▏            3 sec', spoken: 'Friday, 3 sec' },
+    { text: 'sat ████████████ 2 h', spoken: 'Saturday, 2 h' },
+    { text: 'sun ██▌          25 min', spoken: 'Sunday, 25 min' },
+    { text: 'average 36 min a day' },
+  ]);
 });
 
 test.each([

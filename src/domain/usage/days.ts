@@ -25,10 +25,10 @@ export interface UsageDay {
 /** By date, "YYYY-MM-DD". */
 export type UsageDays = Readonly<Record<string, UsageDay>>;
 
-export const NO_USAGE: AppUsage = { foregroundMs: 0, opens: 0 };
+const NO_USAGE: AppUsage = { foregroundMs: 0, opens: 0 };
 export const EMPTY_DAY: UsageDay = { elapsedMs: 0, totalMs: 0, beforeSummaryMs: 0, packages: {} };
 
-export function sumUsage(usages: readonly AppUsage[]): AppUsage {
+function sumUsage(usages: readonly AppUsage[]): AppUsage {
   return {
     foregroundMs: sumBy(usages, (usage) => usage.foregroundMs),
     opens: sumBy(usages, (usage) => usage.opens),
@@ -37,6 +37,18 @@ export function sumUsage(usages: readonly AppUsage[]): AppUsage {
 
 export function usageOf(day: UsageDay | undefined, packageName: string): AppUsage {
   return day?.packages[packageName] ?? NO_USAGE;
+}
+
+/** Several packages as one. Side by side they cannot add up to more than the day holds. */
+export function usageOfAll(day: UsageDay | undefined, packageNames: readonly string[]): AppUsage {
+  const { foregroundMs, opens } = sumUsage(packageNames.map((name) => usageOf(day, name)));
+  return { foregroundMs: Math.min(foregroundMs, day?.totalMs ?? 0), opens };
+}
+
+export function mostUsed(day: UsageDay, count: number): [packageName: string, usage: AppUsage][] {
+  return Object.entries(day.packages)
+    .sort(([, a], [, b]) => b.foregroundMs - a.foregroundMs || b.opens - a.opens)
+    .slice(0, count);
 }
 
 export function joinDays(first: UsageDay, second: UsageDay): UsageDay {

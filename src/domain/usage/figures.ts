@@ -1,9 +1,15 @@
+import { plural } from '../plural';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 import type { AppUsage } from './days';
 import { DAYS_IN_WEEK, type WeekComparison, type WeekTotal } from './week';
 
-const BAR_CELLS = 10;
-const EIGHTHS = ' ▏▎▍▌▋▊▉';
+/** A longer title pushes its own figures along, and no others. */
+const MAX_TITLE_COLUMN = 12;
+
+interface UsageRow {
+  readonly title: string;
+  readonly usage: AppUsage;
+}
 
 /** "30 sec", "12 min" or "2 h 5 min", rounded down. Hours never become days. */
 export function formatScreenTime(ms: number): string {
@@ -16,14 +22,18 @@ export function formatScreenTime(ms: number): string {
 
 /** "12 min, 3 opens". */
 export function formatUsage({ foregroundMs, opens }: AppUsage): string {
-  return `${formatScreenTime(foregroundMs)}, ${opens} ${opens === 1 ? 'open' : 'opens'}`;
+  return `${formatScreenTime(foregroundMs)}, ${plural(opens, 'open')}`;
 }
 
-/** Always the same width, so that what follows lines up. Any use at all shows. */
-export function textBar(ms: number, fullMs: number): string {
-  const eighths = ms > 0 ? Math.max(1, Math.round((ms / fullMs) * BAR_CELLS * 8)) : 0;
-  const bar = '█'.repeat(Math.floor(eighths / 8)) + EIGHTHS.charAt(eighths % 8);
-  return bar.trimEnd().padEnd(BAR_CELLS);
+/** A way to write each of these rows so that their figures line up. */
+export function inColumns(rows: readonly UsageRow[]): (row: UsageRow) => string {
+  const timeOf = ({ usage }: UsageRow): string => formatScreenTime(usage.foregroundMs);
+  const titleWidth = Math.min(MAX_TITLE_COLUMN, Math.max(...rows.map((row) => row.title.length)));
+  const timeWidth = Math.max(...rows.map((row) => timeOf(row).length));
+  return (row) => {
+    const indent = ' '.repeat(timeWidth - timeOf(row).length);
+    return `${row.title.padEnd(titleWidth)} ${indent}${formatUsage(row.usage)}`;
+  };
 }
 
 export function formatWeekTotal({ totalMs, daysRecorded }: WeekTotal): string {

@@ -30,10 +30,24 @@ export const NOTHING_IN_FRONT: Foreground = {
   resumedTwice: false,
 };
 
+/** Stands for a front that the log does not name: a system screen, or an app of another profile. */
+const UNNAMED_PACKAGE = 'android';
 /** A pause this soon after a second resume belongs to the instance that is being left. */
 const HANDOVER_MS = 2 * SECOND_MS;
 /** Stops go missing, so the wait for them is bounded. */
 const MAX_AWAITING_STOP = 8;
+
+/** With the screen off, whatever an unlock will bring back. Null when the log has not said. */
+export function packageInFront(
+  { open, lastPackage }: Foreground,
+  kindOf: KindOf,
+  isUnlocked: boolean,
+): string | null {
+  const latest = open.at(-1);
+  if (latest) return latest.packageName;
+  const wasLeft = isUnlocked && lastPackage !== null && kindOf(lastPackage) === 'app';
+  return wasLeft ? UNNAMED_PACKAGE : lastPackage;
+}
 
 export function afterEvent(
   before: Foreground,

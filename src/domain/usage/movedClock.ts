@@ -2,15 +2,15 @@ import { dateKeyOf, localTime } from '../time/local';
 import { type Now, toWallMs } from '../time/now';
 import { SECOND_MS } from '../time/units';
 import { joinDays, type UsageDays } from './days';
-import type { Cursor, Folded } from './fold';
+import type { Folded } from './fold';
 
 /** The two clocks drift, and Android leaves its log alone for a correction this small. */
 const DRIFT_MS = 2 * SECOND_MS;
 
-/** Where the cursor's instant is in the log now. Android shifts the log when the clock is moved. */
-export function placeInLog(cursor: Cursor, now: Now): number {
-  const shiftedMs = toWallMs(cursor.steadyMs, now);
-  return Math.abs(shiftedMs - cursor.wallMs) > DRIFT_MS ? shiftedMs : cursor.wallMs;
+/** Where an earlier instant is in the log now. Android shifts the log when the clock is moved. */
+export function placeInLog(then: Omit<Now, 'zone'>, now: Now): number {
+  const shiftedMs = toWallMs(then.steadyMs, now);
+  return Math.abs(shiftedMs - then.wallMs) > DRIFT_MS ? shiftedMs : then.wallMs;
 }
 
 /** Moves the cursor with the log. Stored days keep their dates, so nothing is counted twice. */

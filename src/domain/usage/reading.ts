@@ -48,7 +48,10 @@ export function readLog(
   const settledWallMs = now.wallMs - SETTLING_MS;
   const [older, newest] = partition(unread, (event) => event.wallMs <= settledWallMs);
 
-  const origin = start ?? { days: ledger.days, cursor: freshCursor(unread, now) };
+  const origin = start ?? {
+    days: ledger.days,
+    cursor: cursorAt(unread[0]?.wallMs ?? now.wallMs, now),
+  };
   let folded = ledger.cursor
     ? foldEvents(origin, older, kindOf, now)
     : keepFullerDays(foldEvents({ ...origin, days: {} }, older, kindOf, now), ledger.days);
@@ -79,8 +82,7 @@ function mayHaveExpired(cursor: Cursor, now: Now): boolean {
   return now.steadyMs - cursor.steadyMs > LOG_LIFE_MS.least;
 }
 
-function freshCursor(events: readonly UsageEvent[], now: Now): Cursor {
-  const wallMs = events[0]?.wallMs ?? now.wallMs;
+export function cursorAt(wallMs: number, now: Now): Cursor {
   return { wallMs, steadyMs: toSteadyMs(wallMs, now), foreground: NOTHING_IN_FRONT };
 }
 

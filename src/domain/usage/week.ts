@@ -1,7 +1,6 @@
 import { sum } from 'es-toolkit/math';
-import type { DateTime } from 'luxon';
+import type { DateTime, Zone } from 'luxon';
 import { atMinuteOfDay, dateKeyOf, localTime, weekdayOf } from '../time/local';
-import type { Now } from '../time/now';
 import { daysUpTo, type UsageDays } from './days';
 
 export const SUMMARY_MINUTE_OF_DAY = 19 * 60;
@@ -19,14 +18,25 @@ export interface WeekComparison {
 }
 
 /** The latest Sunday 19:00 that has come. */
-export function lastSummaryTime(now: Now): DateTime {
-  const today = localTime(now.wallMs, now.zone);
+export function lastSummaryTime(wallMs: number, zone: Zone): DateTime {
+  const today = localTime(wallMs, zone);
   const sunday = atMinuteOfDay(today.minus({ days: weekdayOf(today) }), SUMMARY_MINUTE_OF_DAY);
-  return sunday.toMillis() <= now.wallMs ? sunday : sunday.minus({ weeks: 1 });
+  return sunday.toMillis() <= wallMs ? sunday : sunday.minus({ weeks: 1 });
 }
 
 export function compareWeeks(days: UsageDays, sunday: DateTime): WeekComparison {
   return { week: weekTotal(days, sunday), prior: weekTotal(days, sunday.minus({ weeks: 1 })) };
+}
+
+/** By package, over `last` and the six days before it. */
+export function opensInWeekTo(days: UsageDays, last: DateTime): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const date of daysUpTo(last, DAYS_IN_WEEK)) {
+    for (const [packageName, { opens }] of Object.entries(days[dateKeyOf(date)]?.packages ?? {})) {
+      totals.set(packageName, (totals.get(packageName) ?? 0) + opens);
+    }
+  }
+  return totals;
 }
 
 function weekTotal(days: UsageDays, sunday: DateTime): WeekTotal {

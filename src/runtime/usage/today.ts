@@ -1,10 +1,37 @@
-import type { AppKey } from '../../domain/apps/keys';
+import { type AppKey, refOf } from '../../domain/apps/keys';
+import { type AppUsage, todayOf, type UsageDay, usageOfAll } from '../../domain/usage/days';
+import { foldTime } from '../../domain/usage/fold';
+import { followClock } from '../../domain/usage/movedClock';
+import { profileById } from '../apps/catalog';
 import type { Launcher } from '../core/context';
+import { isWorking } from '../permissions';
+import { latestUsage } from './ledger';
+import { isSpanStillOpen } from './read';
 
-/** These apps' use today, up to this instant. Null without access, or if none has screen time. */
-export function usageToday(
-  _launcher: Launcher,
-  _apps: readonly AppKey[],
-): { foregroundMs: number; opens: number } | null {
-  return null;
+/**
+ * These apps' use today, with the span still open. Null without access, or if none has screen time.
+ * It never guesses: after a change of front app it falls short until `ensureFreshUsage` is true.
+ */
+export function usageToday(launcher: Launcher, apps: readonly AppKey[]): AppUsage | null {
+  const packageNames = measuredPackages(launcher, apps);
+  if (packageNames.length === 0 || !isWorking(launcher, 'usage')) return null;
+  return usageOfAll(recordOfToday(launcher), packageNames);
+}
+
+/** Android's log covers the personal profile alone. */
+export function hasScreenTime(launcher: Launcher, app: AppKey): boolean {
+  return profileById(launcher, refOf(app).profileId)?.kind === 'personal';
+}
+
+export function measuredPackages(launcher: Launcher, apps: readonly AppKey[]): string[] {
+  return apps.filter((app) => hasScreenTime(launcher, app)).map((app) => refOf(app).packageName);
+}
+
+function recordOfToday(launcher: Launcher): UsageDay | undefined {
+  const now = launcher.now();
+  const latest = latestUsage(launcher);
+  if (!latest) return launcher.store.tables.usageDays.get(todayOf(now));
+  const followed = followClock(latest, now);
+  const isRunning = followed.cursor.foreground.open.length > 0 && isSpanStillOpen(launcher);
+  return (isRunning ? foldTime(followed, now.wallMs, now) : followed).days[todayOf(now)];
 }
