@@ -20,7 +20,7 @@ export interface Store {
   readonly problem: string | null;
   /** How many records failed their schema at this start. They are kept, apart from the rest. */
   readonly damagedCount: number;
-  /** Makes a change in memory and on disk, or in neither. Commits nest. */
+  /** Makes a change in memory and on disk, or in neither. Inside another change, it joins that one. */
   commit(change: (database: Database) => void): Result;
   /**
    * Notes something that is true whether or not it can be saved, such as a reminder having been
@@ -42,16 +42,16 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
   const database = opened.ok ? opened.value.database : null;
   let damaged = opened.ok ? opened.value.damaged : [];
   let unsaved: RecordIds = new Map();
-  let isCommitting = false;
+  let isChanging = false;
 
   function commit(change: (database: Database) => void): Result {
     if (!opened.ok) return refuse(`not saved: ${opened.reason}`);
     const { database } = opened.value;
-    if (isCommitting) {
+    if (isChanging) {
       change(database);
       return DONE;
     }
-    isCommitting = true;
+    isChanging = true;
     try {
       // Both transactions roll back when anything inside them throws.
       tiny.transaction(() =>
@@ -69,20 +69,25 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
       listener.onWriteError(error);
       return refuse('not saved: storage is full or failing');
     } finally {
-      isCommitting = false;
+      isChanging = false;
       listener.onChange();
     }
   }
 
   function record(change: () => void): void {
-    if (isCommitting) {
+    if (isChanging) {
       change();
       return;
     }
-    tiny.transaction(() => {
-      change();
-      unsaved = changedRecords(tiny, unsaved);
-    });
+    isChanging = true;
+    try {
+      tiny.transaction(() => {
+        change();
+        unsaved = changedRecords(tiny, unsaved);
+      });
+    } finally {
+      isChanging = false;
+    }
     if (unsaved.size > 0) commit(() => {});
     listener.onChange();
   }

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniq } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 import type { Launcher } from '../../runtime/core/context';
 import type { Command, Form } from '../command';
@@ -69,7 +69,7 @@ export function completeArguments(
   words: Words,
   endsInSpace: boolean,
 ): string[] {
-  function complete([param, ...later]: Params, from: number): string[] {
+  function complete([param, ...later]: Params, from: number): { line: string; from: number }[] {
     if (!param) return [];
     const ends =
       later.length > 0 ? range(from + 1, Math.min(from + param.maxWords, words.count) + 1) : [];
@@ -83,7 +83,8 @@ export function completeArguments(
     const isBeingTyped = typedCount === 0 ? endsInSpace : typedCount <= param.maxWords;
     const own = isBeingTyped ? (param.complete?.(launcher, words.slice(from)) ?? []) : [];
     const start = `${command.name} ${words.slice(1, from)}`.trim();
-    return [...next, ...own.map((argument) => `${start} ${argument}`)];
+    return [...next, ...own.map((argument) => ({ line: `${start} ${argument}`, from }))];
   }
-  return command.forms.flatMap(({ params }) => complete(params, 1));
+  const completions = command.forms.flatMap(({ params }) => complete(params, 1));
+  return uniq(completions.sort((a, b) => b.from - a.from).map(({ line }) => line));
 }

@@ -41,7 +41,7 @@ export function entry({ wholeApp, likely }: EntryOptions): Param<Entry> {
       if (!first) return refused(`no app: ${text}`);
       if (!second) return valueOf(first);
       // A title spelt out is no prefix: "Outlook" is not also "Outlook [w]".
-      const spelt = entries.find(({ title }) => title === text);
+      const spelt = entries.find(({ title }) => title.toLowerCase() === text.toLowerCase());
       if (spelt) return valueOf(spelt);
       const options = entries.map((fit) => ({ text: fit.title, read: () => valueOf(fit) }));
       return { kind: 'ambiguous', options };
