@@ -52,8 +52,14 @@ function select(database: Database, clause: string, params: SqlValue[]): HeldIte
 }
 
 /** Newest first. */
-export function listHeld(database: Database): HeldItem[] {
-  return select(database, 'ORDER BY id DESC', []);
+export function listHeld(database: Database, afterId: number = 0): HeldItem[] {
+  return select(database, 'WHERE id > ? ORDER BY id DESC', [afterId]);
+}
+
+/** Differs whenever the list would, and reads no item. */
+export function heldFingerprint(database: Database): string | null {
+  const sql = 'SELECT group_concat(id) AS ids FROM held';
+  return database.getAllSync<{ ids: string | null }>(sql, [])[0]?.ids ?? null;
 }
 
 export function countHeld(database: Database): number {
@@ -67,7 +73,7 @@ export function findHeld(database: Database, key: string): HeldItem | null {
 }
 
 /** When a held child of the group was last posted, with new lines or without. */
-export function lastChildPostedAtMs(database: Database, groupKey: string): number | null {
+export function lastChildPostedAtMs(database: Database, groupKey: string | null): number | null {
   const [row] = database.getAllSync<{ atMs: number | null }>(
     'SELECT max(lastPostedAtMs) AS atMs FROM held WHERE groupKey = ?',
     [groupKey],
@@ -91,10 +97,6 @@ export function putHeld(database: Database, item: HeldDraft, id: number | null):
 
 export function removeHeld(database: Database, id: number): void {
   database.runSync('DELETE FROM held WHERE id = ?', [id]);
-}
-
-export function markAnnounced(database: Database, item: HeldItem): void {
-  database.runSync('UPDATE held SET announcedLines = ? WHERE id = ?', [item.lines.length, item.id]);
 }
 
 /** Drops the oldest items past the limit, and returns their keys. */

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit/array';
 import type { AppRef } from '../apps/facts';
-import { appKeyOf } from '../apps/keys';
+import { type AppKey, appKeyOf } from '../apps/keys';
 import type { Content, Line } from './content';
 
 export const MAX_HELD = 500;
@@ -34,13 +34,13 @@ export function newLinesOf(item: HeldDraft): readonly Line[] {
 }
 
 export interface HeldApp {
-  readonly app: AppRef;
+  readonly app: AppKey;
   readonly items: readonly HeldItem[];
 }
 
 /** Keeps the items' order, within an app and between apps. */
 export function byApp(items: readonly HeldItem[]): HeldApp[] {
   return Object.values(groupBy(items, appKeyOf)).flatMap((group) =>
-    group[0] ? [{ app: group[0], items: group }] : [],
+    group[0] ? [{ app: appKeyOf(group[0]), items: group }] : [],
   );
 }

@@ -1,3 +1,4 @@
+import type { AppRef } from '../apps/facts';
 import { HOUR_MS } from '../time/units';
 import { type Content, charactersIn, contentOf, type Line } from './content';
 import type { PostedNotification } from './facts';
@@ -65,12 +66,8 @@ function addedLines(content: Content, earlier: HeldDraft): readonly Line[] {
 }
 
 /** Joins a notification to the item held under its key, so that no line is lost or doubled. */
-export function merge(
-  notification: PostedNotification,
-  profileId: number,
-  earlier: HeldDraft | null,
-): Merge {
-  const { key, packageName, postedAtMs } = notification;
+export function merge(notification: PostedNotification & AppRef, earlier: HeldDraft | null): Merge {
+  const { key, profileId, packageName, postedAtMs } = notification;
   const latest = contentOf(notification);
   const groupKey = notification.isGroupSummary ? null : notification.groupKey;
   const added = earlier ? addedLines(latest, earlier) : latest.lines;

@@ -7,21 +7,21 @@ import { MAX_HELD_CHARACTERS, MAX_HELD_LINES } from './held';
 import { hasPassWord } from './words';
 
 /** What is known of the app that posted a notification. */
-export interface Sender {
+interface Sender {
   /** Null when the profile is not one that Android lists. */
   readonly profileKind: ProfileKind | null;
   readonly isAllowed: boolean;
   readonly hasLauncherIcon: boolean;
 }
 
-export interface Filter {
+interface Filter {
   readonly roles: Roles;
   readonly passWords: readonly string[];
   /** What this phone shows in place of a one-time code. */
   readonly redactionText: string | null;
 }
 
-export type PassReason =
+type PassReason =
   | 'allowed'
   | 'private'
   | 'system'
@@ -40,13 +40,19 @@ const EMERGENCY_PACKAGE = /cellbroadcast|\.cmas|emergency/;
 /** Android's own wording, for phones that do not say what theirs is. */
 const USUAL_REDACTION_TEXT = 'Sensitive notification content hidden';
 
-function isUrgent(notification: PostedNotification, roles: Roles): boolean {
-  const { packageName, category, hasFullScreenIntent } = notification;
+/** Whether all that the package posts is urgent, whatever the user chooses. */
+export function isUrgentApp(packageName: string, roles: Roles): boolean {
   return (
-    hasFullScreenIntent ||
-    URGENT_CATEGORIES.includes(category ?? '') ||
     EMERGENCY_PACKAGE.test(packageName) ||
     [roles.diallers, roles.clocks, roles.emergency].some((role) => role.includes(packageName))
+  );
+}
+
+function isUrgent(notification: PostedNotification, roles: Roles): boolean {
+  return (
+    notification.hasFullScreenIntent ||
+    URGENT_CATEGORIES.includes(notification.category ?? '') ||
+    isUrgentApp(notification.packageName, roles)
   );
 }
 

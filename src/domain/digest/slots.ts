@@ -6,19 +6,15 @@ import { HOUR_MS } from '../time/units';
 /** What onboarding offers, as minutes of the day. */
 export const SUGGESTED_DIGEST_MINUTES: readonly number[] = [9 * 60, 15 * 60, 21 * 60];
 
+export const MAX_DIGEST_TIMES = 24;
+
 const DATES_KEPT = 7;
 /** A slot this far ahead was reached by a wrong clock, and is owed when it really comes. */
 const WRONG_CLOCK_MS = 12 * HOUR_MS;
 
-/** A digest time, with the dates on which it has come round. A date and a time make a slot. */
-export interface DigestTime {
-  readonly minuteOfDay: number;
-  readonly passedDates: readonly string[];
-}
-
-export interface SlotCheck {
+interface SlotCheck {
   readonly isDue: boolean;
-  /** To be stored once the digest that is due has been recorded. */
+  /** The dates on which this time has come round. A date and a time make a slot. */
   readonly passedDates: string[];
   readonly nextAtMs: number;
 }
@@ -34,7 +30,11 @@ function lastSlotDay(minuteOfDay: number, wallMs: number, now: Now): DateTime {
  * a latest-time mark, so a moved clock neither repeats nor stops them. A time with no dates yet is
  * new, and waits for its first slot.
  */
-export function checkSlot({ minuteOfDay, passedDates }: DigestTime, now: Now): SlotCheck {
+export function checkSlot(
+  minuteOfDay: number,
+  passedDates: readonly string[],
+  now: Now,
+): SlotCheck {
   const day = lastSlotDay(minuteOfDay, now.wallMs, now);
   const date = dateKeyOf(day);
   const horizon = dateKeyOf(lastSlotDay(minuteOfDay, now.wallMs + WRONG_CLOCK_MS, now));

@@ -1,4 +1,5 @@
-import type { AppRef } from '../apps/facts';
+import type { AppKey } from '../apps/keys';
+import { plural } from '../plural';
 import { lineUnder } from './content';
 import { byApp, type HeldApp, type HeldItem, MAX_HELD, newLinesOf } from './held';
 
@@ -6,15 +7,19 @@ import { byApp, type HeldApp, type HeldItem, MAX_HELD, newLinesOf } from './held
 const MAX_APPS = 7;
 const MAX_ROW_CHARACTERS = 120;
 
-export interface Summary {
+interface Digest {
+  /** Those with new lines, newest first. */
+  readonly items: readonly HeldItem[];
+  /** Announced before, and neither opened nor cleared. */
+  readonly earlierCount: number;
+  readonly droppedCount: number;
+}
+
+interface Summary {
   readonly title: string;
   readonly text: string;
   /** Counts only. */
   readonly lockScreenTitle: string;
-}
-
-function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function shortened(text: string): string {
@@ -35,17 +40,21 @@ function rowOf({ items }: HeldApp, label: string): string {
   return shortened([label + count, ...items.map(previewOf)].join(' · '));
 }
 
-/** The words of one digest, for the items that have new lines, newest first. */
+export function droppedNote(droppedCount: number): string {
+  return `${droppedCount} went unseen: only ${MAX_HELD} are kept`;
+}
+
+/** The words of one digest. */
 export function summarise(
-  items: readonly HeldItem[],
-  droppedCount: number,
-  labelOf: (app: AppRef) => string,
+  { items, earlierCount, droppedCount }: Digest,
+  labelOf: (app: AppKey) => string,
 ): Summary {
   const apps = byApp(items);
   const rows = apps.slice(0, MAX_APPS).map((each) => rowOf(each, labelOf(each.app)));
   const others = apps.slice(MAX_APPS).map((each) => labelOf(each.app));
   if (others.length > 0) rows.push(shortened(`and ${others.join(', ')}`));
-  if (droppedCount > 0) rows.unshift(`${droppedCount} went unseen: only ${MAX_HELD} are kept`);
-  const title = `${counted(items.length, 'notification')} held`;
+  if (droppedCount > 0) rows.unshift(droppedNote(droppedCount));
+  if (earlierCount > 0) rows.push(`${earlierCount} more from earlier`);
+  const title = `${plural(items.length, 'notification')} held`;
   return { title, text: rows.join('\n'), lockScreenTitle: title };
 }

@@ -3,7 +3,7 @@ import { fold, tidy } from '../matching/fold';
 import { ok, type Result, refuse } from '../result';
 
 export const MAX_PASS_WORDS = 100;
-export const MAX_PASS_WORD_CHARACTERS = 60;
+const MAX_PASS_WORD_CHARACTERS = 60;
 
 const SEPARATORS = /[,;\n，、،]/;
 const QUOTES = /^["'“”„«‘]+|["'“”»’]+$/g;
@@ -21,6 +21,10 @@ export function hasPassWord(text: string, words: readonly string[]): boolean {
   });
 }
 
+export function isPassWord(word: string): boolean {
+  return word.length <= MAX_PASS_WORD_CHARACTERS && tidy(word) !== '';
+}
+
 /** Reads "school, Mia" as two words. A word may be a phrase. */
 export function parsePassWords(typed: string): Result<string[]> {
   const words = typed
@@ -28,7 +32,7 @@ export function parsePassWords(typed: string): Result<string[]> {
     .map((word) => word.trim().replace(QUOTES, '').replace(/\s+/g, ' ').trim())
     .filter((word) => tidy(word) !== '');
   if (words.length === 0) return refuse('type a word');
-  if (words.some((word) => word.length > MAX_PASS_WORD_CHARACTERS)) {
+  if (!words.every(isPassWord)) {
     return refuse(`max ${MAX_PASS_WORD_CHARACTERS} characters a word`);
   }
   return ok(uniqBy(words, fold));

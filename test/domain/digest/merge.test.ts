@@ -8,7 +8,7 @@ import { posted } from './posted';
 function itemsAfter(versions) {
   const items = [];
   versions.forEach((fields, index) => {
-    const { kind, item } = merge(posted({ postedAtMs: index, ...fields }), 0, items.at(-1) ?? null);
+    const { kind, item } = merge(posted({ postedAtMs: index, ...fields }), items.at(-1) ?? null);
     if (kind !== 'new') items.pop();
     items.push(item);
   });

@@ -8,7 +8,7 @@ const nowAt = (iso) => ({ wallMs: DateTime.fromISO(`2027-${iso}`, { zone }).toMi
 function dueAt(minuteOfDay, readings) {
   let passedDates = [];
   return readings.filter((iso) => {
-    const check = checkSlot({ minuteOfDay, passedDates }, nowAt(iso));
+    const check = checkSlot(minuteOfDay, passedDates, nowAt(iso));
     passedDates = check.passedDates;
     return check.isDue;
   });
@@ -39,7 +39,7 @@ test('a repeated or skipped time counts once', () => {
 });
 
 test('the next slot is the next time that the clock shows it', () => {
-  const nextAfter = (iso) => checkSlot({ minuteOfDay: 540, passedDates: [] }, nowAt(iso)).nextAtMs;
+  const nextAfter = (iso) => checkSlot(540, [], nowAt(iso)).nextAtMs;
   expect(nextAfter('03-27T08:59')).toBe(nowAt('03-27T09:00').wallMs);
   expect(nextAfter('03-27T09:00')).toBe(nowAt('03-28T09:00').wallMs);
 });

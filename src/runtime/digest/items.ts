@@ -1,0 +1,30 @@
+import { type AppKey, refOf } from '../../domain/apps/keys';
+import type { HeldItem } from '../../domain/digest/held';
+import { findHeld, heldFingerprint, listHeld } from '../../store/held';
+import { titleOf } from '../apps/catalog';
+import type { Launcher } from '../core/context';
+import { derived } from '../core/memory';
+
+/** A digest marks its items by one value, so that it is delivered even when the disk is full. */
+export function withAnnounced({ store }: Launcher, item: HeldItem): HeldItem {
+  const isAnnounced = item.id <= store.values.lastAnnouncedId.get();
+  return isAnnounced ? { ...item, announcedLines: item.lines.length } : item;
+}
+
+/** Newest first. The same array until it changes. */
+export const heldItems: (launcher: Launcher) => readonly HeldItem[] = derived(
+  ({ store: { database } }) => [database, database && heldFingerprint(database)],
+  ([database]) => (database ? listHeld(database) : []),
+);
+
+/** Lets go of the tap actions that no held item needs any more. */
+export function forgetTapActions({ ports, store }: Launcher, keys: readonly string[]): void {
+  const { database } = store;
+  const unused = keys.filter((key) => !database || !findHeld(database, key));
+  if (unused.length > 0) ports.shade.forgetTapActions(unused);
+}
+
+/** Nothing private is ever held, so an app in a profile that has gone may be named. */
+export function senderTitle(launcher: Launcher, app: AppKey): string {
+  return titleOf(launcher, app) ?? refOf(app).packageName;
+}
