@@ -113,6 +113,7 @@ describe('store, then dismiss', () => {
 
   test('a version that has not been read is not dismissed', async () => {
     const user = await startHolding();
+    await user.phone.home();
     await user.phone.system.holdSignals();
     await user.phone.shade.notifyAll([chat('a', { key: 'k' }), chat('b', { key: 'k' })]);
     const [first, second] = user.launcher.ports.signals.take();
