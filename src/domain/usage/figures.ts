@@ -30,10 +30,8 @@ export function inColumns(rows: readonly UsageRow[]): (row: UsageRow) => string 
   const timeOf = ({ usage }: UsageRow): string => formatScreenTime(usage.foregroundMs);
   const titleWidth = Math.min(MAX_TITLE_COLUMN, Math.max(...rows.map((row) => row.title.length)));
   const timeWidth = Math.max(...rows.map((row) => timeOf(row).length));
-  return (row) => {
-    const indent = ' '.repeat(timeWidth - timeOf(row).length);
-    return `${row.title.padEnd(titleWidth)} ${indent}${formatUsage(row.usage)}`;
-  };
+  return (row) =>
+    `${row.title.padEnd(titleWidth + timeWidth - timeOf(row).length)} ${formatUsage(row.usage)}`;
 }
 
 export function formatWeekTotal({ totalMs, daysRecorded }: WeekTotal): string {

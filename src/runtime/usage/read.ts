@@ -11,7 +11,7 @@ import { arrivalCount, frontOf, noteAppInFront } from '../screen/front';
 import { keepReading, latestUsage, savedLedger } from './ledger';
 import { packageKinds } from './packages';
 
-const FRESH_MS = SECOND_MS;
+export const FRESH_MS = SECOND_MS;
 
 interface Reader {
   /** Reads take turns, since each goes on from the cursor of the one before. */

@@ -88,7 +88,7 @@ export function showWeek(launcher: Launcher): Promise<void> {
     const sunday = lastSummaryTime(now.wallMs, now.zone);
     const comparison = compareWeeks(days, sunday);
     const when = formatWhen(sunday.toMillis(), now, launcher.ports.clock.formats());
-    const summary = [`week to ${when}`, formatWeekTotal(comparison.week)];
+    const summary = [`week to ${when}, ${formatWeekTotal(comparison.week)}`];
     return [
       `this week so far ${formatScreenTime(totalMs)}`,
       ...chart(days, dates, (day) => day.totalMs),

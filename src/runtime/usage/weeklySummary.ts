@@ -9,7 +9,7 @@ import type { Launcher, Outlook, Pass } from '../core/context';
 import { derived } from '../core/memory';
 import { settingOf } from '../settings';
 import { latestUsage } from './ledger';
-import { ensureFreshUsage } from './read';
+import { ensureFreshUsage, FRESH_MS } from './read';
 import { showWeek } from './stats';
 
 const SUBJECT = 'weekly';
@@ -55,7 +55,7 @@ export function reconcileWeeklySummary(
 function summarise(launcher: Launcher, sunday: DateTime): boolean {
   const { notices } = launcher.ports;
   const latest = ensureFreshUsage(launcher) && latestUsage(launcher);
-  if (!latest || latest.cursor.wallMs < sunday.toMillis()) return false;
+  if (!latest || latest.cursor.wallMs < sunday.toMillis() - FRESH_MS) return false;
   const comparison = compareWeeks(latest.days, sunday);
   if (comparison.week.daysRecorded > 0 && notices.canPost('weekly')) {
     notices.post(toNotice(sunday, comparison));
