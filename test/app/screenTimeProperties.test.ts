@@ -88,7 +88,9 @@ test('each day’s minutes and opens equal the phone’s own record', async () =
     for (const name of PACKAGES) {
       expect(countedIn(Object.values(days), name)).toEqual(truthOf(phone, name));
       for (const [date, day] of Object.entries(days)) {
-        expect(countedIn([day], name)).toEqual(truthOf(phone, name, ...boundsOf(date, options.zone)));
+        expect(countedIn([day], name)).toEqual(
+          truthOf(phone, name, ...boundsOf(date, options.zone)),
+        );
       }
     }
   });
@@ -109,7 +111,12 @@ test('across changes of zone and clock, the days add up to the phone’s own rec
 test('with a faulty log and flat batteries, no day exceeds its elapsed time', async () => {
   const steps = stepsOf([...ORDINARY, 'flatBattery']);
   const property = fc.asyncProperty(beginning, steps, fc.nat(), async (options, chosen, seed) => {
-    const { phone, days } = await live(options, chosen, { seed, drop: 0.4, repeat: 0.3, swap: 0.3 });
+    const { phone, days } = await live(options, chosen, {
+      seed,
+      drop: 0.4,
+      repeat: 0.3,
+      swap: 0.3,
+    });
     for (const [date, day] of Object.entries(days)) {
       const [from, to] = boundsOf(date, options.zone);
       expect(day.totalMs).toBeLessThanOrEqual(Math.min(to, phone.inspect.wallMs()) - from);

@@ -8,13 +8,16 @@ const INSTAGRAM = 'com.instagram.android';
 const REDDIT = 'com.reddit.frontpage';
 const granted = ['usage'];
 
-test.each(['stats', 'stats insta', 'week'])('without access, `%s` offers to get it', async (line) => {
-  const user = await start();
-  await spend(user, INSTAGRAM, 12);
-  expect(await user.run(line)).toEqual(['grant usage access']);
-  await user.tap('grant usage access');
-  expect((await user.run(line)).join()).toContain('12 min');
-});
+test.each(['stats', 'stats insta', 'week'])(
+  'without access, `%s` offers to get it',
+  async (line) => {
+    const user = await start();
+    await spend(user, INSTAGRAM, 12);
+    expect(await user.run(line)).toEqual(['grant usage access']);
+    await user.tap('grant usage access');
+    expect((await user.run(line)).join()).toContain('12 min');
+  },
+);
 
 test('stats gives the total and the top five, and each leads to its own stats', async () => {
   const labels = ['Atlas', 'Books', 'Chess', 'Diary', 'Encyclopaedia Pro', 'Films'];

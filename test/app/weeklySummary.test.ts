@@ -39,7 +39,7 @@ test('each Sunday at 19:00 compares the week with the one before, when there is 
 
   await user.phone.kill();
   await user.phone.shade.tapNotice('weekly');
-  expect(user.output().slice(-2)).toEqual(['week to today 19:00, 40 min', verdict]);
+  expect(user.output().slice(-3)).toEqual(['this week to sun 19:00', '40 min', verdict]);
 });
 
 test('it is on time even if the log was read an instant before', async () => {
@@ -70,6 +70,7 @@ test('it alerts once, wherever the process is killed', async () => {
     phone.faults.killAtCall(call);
     await phone.advance(10 * MINUTE_MS);
     struck = phone.faults.clear();
+    await phone.home();
     await phone.advance(2 * HOUR_MS);
     expect([call, phone.inspect.alerts()]).toEqual([call, ONCE]);
   }

@@ -1,15 +1,10 @@
 import { SECOND_MS } from '../../domain/time/units';
-import { packageInFront } from '../../domain/usage/foreground';
-import { placeInLog } from '../../domain/usage/movedClock';
-import { readLog, unreadRange } from '../../domain/usage/reading';
-import { rolesOf } from '../apps/roles';
 import type { Launcher } from '../core/context';
-import { recordFault } from '../core/faults';
+import { contain, recordFault } from '../core/faults';
 import { memory } from '../core/memory';
 import { isWorking } from '../permissions';
-import { arrivalCount, frontOf, noteAppInFront } from '../screen/front';
-import { keepReading, latestUsage, savedLedger } from './ledger';
-import { packageKinds } from './packages';
+import { arrivalCount } from '../screen/front';
+import { foldNewEvents, type ReadOptions, recoverFront } from './log';
 
 export const FRESH_MS = SECOND_MS;
 
@@ -30,11 +25,6 @@ const reader = memory(
     endedAtSteadyMs: -Infinity,
   }),
 );
-
-interface ReadOptions {
-  /** Window signals were missed, so the log knows best what is in front. */
-  readonly doubtsFront?: boolean;
-}
 
 /**
  * Folds what is new in the usage log, and notes the app that it shows in front. Never rejects:
@@ -95,44 +85,23 @@ function isSameScene(launcher: Launcher): boolean {
 }
 
 function sceneOf(launcher: Launcher): string {
-  return `${arrivalCount(launcher)} ${launcher.ports.screen.isUnlocked()}`;
+  // A read that ended without a stamp would be asked for again and again.
+  const isUnlocked = contain(launcher, 'screen time', () => launcher.ports.screen.isUnlocked());
+  return `${arrivalCount(launcher)} ${isUnlocked}`;
 }
 
 async function readAndStamp(launcher: Launcher, options: ReadOptions): Promise<boolean> {
   const state = reader(launcher);
-  let scene: string | null = null;
+  let scene = sceneOf(launcher);
   try {
-    scene = sceneOf(launcher);
-    return isWorking(launcher, 'usage') && (await readOnce(launcher, scene, options));
+    const wasRead = isWorking(launcher, 'usage') && (await foldNewEvents(launcher));
+    if (wasRead && scene === sceneOf(launcher)) {
+      recoverFront(launcher, options);
+      scene = sceneOf(launcher);
+    }
+    return wasRead;
   } finally {
     state.scene = scene;
     state.endedAtSteadyMs = launcher.now().steadyMs;
   }
-}
-
-async function readOnce(launcher: Launcher, scene: string, options: ReadOptions): Promise<boolean> {
-  const ledger = savedLedger(launcher);
-  const now = launcher.now();
-  const events = await launcher.ports.usage.events(...unreadRange(ledger.cursor, now));
-  // Without access the log looks empty, and the cursor would pass over real use.
-  if (!events || !isWorking(launcher, 'usage')) return false;
-  const wasClockMoved = placeInLog(now, launcher.now()) !== now.wallMs;
-  if (wasClockMoved || savedLedger(launcher) !== ledger) return readOnce(launcher, scene, options);
-
-  const kindOf = packageKinds(launcher, (latestUsage(launcher) ?? ledger).days);
-  const reading = readLog(ledger, events, kindOf, now);
-  keepReading(launcher, reading);
-
-  if (scene === sceneOf(launcher) && knowsBetter(launcher, options)) {
-    const { foreground } = reading.current.cursor;
-    const front = packageInFront(foreground, kindOf, launcher.ports.screen.isUnlocked());
-    if (front !== null && front !== rolesOf(launcher).self) noteAppInFront(launcher, front);
-  }
-  return true;
-}
-
-function knowsBetter(launcher: Launcher, { doubtsFront = false }: ReadOptions): boolean {
-  const { kind } = frontOf(launcher);
-  if (kind !== 'app') return kind === 'unknown';
-  return doubtsFront || !isWorking(launcher, 'accessibility');
 }

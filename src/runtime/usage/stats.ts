@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { type AppKey, appKeyOf } from '../../domain/apps/keys';
 import { plural } from '../../domain/plural';
-import { formatWhen } from '../../domain/time/format';
+import { formatTime } from '../../domain/time/format';
 import { dateKeyOf, localTime } from '../../domain/time/local';
 import { chart } from '../../domain/usage/chart';
 import {
@@ -21,7 +21,12 @@ import {
   formatWeekTotal,
   inColumns,
 } from '../../domain/usage/figures';
-import { compareWeeks, DAYS_IN_WEEK, lastSummaryTime } from '../../domain/usage/week';
+import {
+  compareWeeks,
+  DAYS_IN_WEEK,
+  lastSummaryTime,
+  SUMMARY_MINUTE_OF_DAY,
+} from '../../domain/usage/week';
 import { mayShow, profilesOf, titlesOf } from '../apps/catalog';
 import { launchCounts } from '../apps/launchCounts';
 import { whenAppsAreListed } from '../apps/reconcile';
@@ -87,8 +92,9 @@ export function showWeek(launcher: Launcher): Promise<void> {
     const totalMs = sumBy(dates, (date) => days[dateKeyOf(date)]?.totalMs ?? 0);
     const sunday = lastSummaryTime(now.wallMs, now.zone);
     const comparison = compareWeeks(days, sunday);
-    const when = formatWhen(sunday.toMillis(), now, launcher.ports.clock.formats());
-    const summary = [`week to ${when}, ${formatWeekTotal(comparison.week)}`];
+    const time = formatTime(SUMMARY_MINUTE_OF_DAY, launcher.ports.clock.formats());
+    const which = sunday.hasSame(today, 'day') ? 'this' : 'last';
+    const summary = [`${which} week to sun ${time}`, formatWeekTotal(comparison.week)];
     return [
       `this week so far ${formatScreenTime(totalMs)}`,
       ...chart(days, dates, (day) => day.totalMs),
