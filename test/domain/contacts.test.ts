@@ -21,6 +21,8 @@ const book = toPhoneBook(
     'Gran & Grandad',
     '🦊',
     'Иван',
+    'Ito, Ken',
+    '🌻 Flo',
     '张伟',
     '',
   ].map((name) => contact(name, '555-0142')),
@@ -72,6 +74,8 @@ test.each([
   ['jose ❤️ you', ['José'], '❤️ you'],
   ['Mum ❤️ home soon', ['Mum ❤️'], 'home soon'],
   ['gran & grandad hello', ['Gran & Grandad'], 'hello'],
+  ['Ito, Ken: hello', ['Ito, Ken'], 'hello'],
+  ['🌻 Flo hello', ['🌻 Flo'], 'hello'],
   ['nobody hello', [], 'hello'],
 ])('%j is for %j and says %j', (text, expected, message) => {
   const split = splitAtName(book, text);

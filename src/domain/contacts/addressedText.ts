@@ -3,6 +3,7 @@ import { fold, tidy } from '../matching/fold';
 import { findPeople, hasWholeWords, type Person, type PhoneBook } from './phoneBook';
 
 const MAX_ADDRESS_WORDS = 8;
+const ADDRESS_END = /[,:，：]/;
 
 /** A line such as "anna see you at 8": whom it is for, and the message exactly as typed. */
 interface AddressedText {
@@ -18,11 +19,9 @@ function beginningsOf(text: string): string[] {
 }
 
 function cutAfter(address: string, text: string): AddressedText {
-  const message = text
-    .slice(address.length)
-    .replace(/^[,:，：]/, '')
-    .trim();
-  return { address: address.trim(), message };
+  const rest = text.slice(address.length);
+  const message = ADDRESS_END.test(rest.charAt(0)) ? rest.slice(1) : rest;
+  return { address: address.trim(), message: message.trim() };
 }
 
 export function splitAtNumber(text: string): AddressedText | null {
@@ -39,15 +38,16 @@ export function splitAtName(
   book: PhoneBook,
   text: string,
 ): AddressedText & { readonly people: readonly Person[] } {
-  const [firstWord = '', ...longer] = beginningsOf(text.replace(/[,:，：].*/s, ''));
+  const [firstWord = ''] = beginningsOf(text.split(ADDRESS_END, 1).join());
   let address = firstWord;
   let people = findPeople(book, firstWord);
-  for (const beginning of longer) {
-    const folded = fold(beginning);
-    // An emoji adds no word, and belongs to the message unless the name is saved with it.
-    const addsWord = folded !== fold(address);
-    const named = people.filter((person) =>
-      addsWord ? hasWholeWords(person, folded) : tidy(person.name) === tidy(beginning),
+  for (const words of beginningsOf(text).slice(1)) {
+    const beginning = ADDRESS_END.test(words.slice(-1)) ? words.slice(0, -1) : words;
+    const [folded, written] = [fold(beginning), tidy(beginning)];
+    // An emoji, or what follows a comma, is the message unless the name is saved just so.
+    const addsWord = folded !== fold(address) && !ADDRESS_END.test(beginning);
+    const named = (people.length > 0 ? people : findPeople(book, beginning)).filter(
+      (person) => hasWholeWords(person, folded) && (addsWord || tidy(person.name) === written),
     );
     if (named.length === 0) continue;
     address = beginning;

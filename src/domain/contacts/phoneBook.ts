@@ -1,6 +1,6 @@
 import { uniq, uniqWith } from 'es-toolkit/array';
-import { dialledKeys, isSameNumber } from '../addresses/phoneNumber';
-import { wordsOf } from '../matching/fold';
+import { isSameNumber } from '../addresses/phoneNumber';
+import { compact, wordsOf } from '../matching/fold';
 import type { Contact, ContactNumber } from './facts';
 
 /** Everything saved under one name. Each account on a phone may hold its own copy of a person. */
@@ -82,9 +82,19 @@ export function hasWholeWords(person: Person, foldedWords: string): boolean {
 }
 
 export function recipientsOf({ name, numbers }: Person): Recipient[] {
-  const usable = numbers.filter(({ number }) => dialledKeys(number) !== '');
+  const usable = numbers.filter(({ number }) => number.trim() !== '');
   return uniqWith(usable, (a, b) => isSameNumber(a.number, b.number)).map((saved) => ({
     ...saved,
     name,
   }));
+}
+
+/** A last word that is no part of the name may say which number is meant: `alex work`. */
+export function findRecipients(book: PhoneBook, text: string): Recipient[] {
+  const people = findPeople(book, text);
+  if (people.length > 0) return people.flatMap(recipientsOf);
+  const words = wordsOf(text);
+  return findPeople(book, words.slice(0, -1).join(' '))
+    .flatMap(recipientsOf)
+    .filter(({ label }) => label !== null && compact(label) === words.at(-1));
 }

@@ -21,6 +21,17 @@ export function formatDuration(ms: number): string {
   return `${Math.max(0, Math.floor(ms / SECOND_MS))}s`;
 }
 
+/** "1m 30s" or "1d 2h 5m": for saying back a duration that the user typed. */
+export function formatExactDuration(ms: number): string {
+  const parts = [
+    `${Math.floor(ms / DAY_MS)}d`,
+    `${Math.floor((ms % DAY_MS) / HOUR_MS)}h`,
+    `${Math.floor((ms % HOUR_MS) / MINUTE_MS)}m`,
+    `${Math.floor((ms % MINUTE_MS) / SECOND_MS)}s`,
+  ];
+  return parts.filter((part) => !part.startsWith('0')).join(' ') || '0s';
+}
+
 /** Rounded up and never in seconds, so the wait is never longer than it says. */
 export function formatTimeLeft(ms: number): string {
   if (ms <= 0) return '0m';
