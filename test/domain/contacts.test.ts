@@ -57,9 +57,7 @@ test('a number saved several times over is listed once, and different ones all s
     contact('Ann', '07700 900123', '+44 7700 900123', ' '),
     contact('Ann', '07700-900123', '07700 900124', '900123'),
   ]);
-  const numbers = findPeople(copies, 'ann')
-    .flatMap(recipientsOf)
-    .map(({ number }) => number);
+  const numbers = recipientsOf(findPeople(copies, 'ann')).map(({ number }) => number);
   expect(numbers).toEqual(['07700 900123', '07700 900124', '900123']);
 });
 

@@ -29,7 +29,7 @@ export function printResult(launcher: Launcher, result: Result<string>): void {
 const sum: Param<Result<string>> = {
   usage: '<sum>',
   maxWords: Infinity,
-  read: (launcher, text) => (/\p{Nd}/u.test(text) ? readSum(launcher, text) : MISMATCH),
+  read: (launcher, text) => (/^\p{L}/u.test(text) ? MISMATCH : readSum(launcher, text)),
 };
 
 export const calcCommand: Command = {

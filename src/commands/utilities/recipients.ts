@@ -6,7 +6,6 @@ import {
   type Recipient,
   recipientsOf,
 } from '../../domain/contacts/phoneBook';
-import { compact } from '../../domain/matching/fold';
 import type { Launcher } from '../../runtime/core/context';
 import { isWorking, permissionLine } from '../../runtime/permissions';
 import { contactsOf } from '../../runtime/utilities/contacts';
@@ -22,20 +21,18 @@ export const callee: Param<Destination> = {
   usage: '<name|number>',
   maxWords: 12,
   read(launcher, text) {
-    if (isPhoneNumber(text)) return value({ number: text, message: '' }, text);
+    if (isPhoneNumber(text)) return destination(text, text);
     return lookUp(launcher, text, (book) =>
-      oneOf(findRecipients(book, text), text, ({ name, number }) =>
-        value({ number, message: '' }, `${name} ${number}`),
-      ),
+      oneOf(findRecipients(book, text), text, ({ title, number }) => destination(title, number)),
     );
   },
   complete(launcher, text) {
     const book = bookAtHand(launcher);
-    const found = book ? findRecipients(book, text).slice(0, MAX_SUGGESTIONS) : [];
-    return found.map(({ name, label }) => {
-      const hasSeveral = found.filter((other) => other.name === name).length > 1;
-      return hasSeveral && label ? `${name} ${compact(label)}` : name;
-    });
+    return book
+      ? findRecipients(book, text)
+          .slice(0, MAX_SUGGESTIONS)
+          .map(({ title }) => title)
+      : [];
   },
 };
 
@@ -44,12 +41,12 @@ export const addressedMessage: Param<Destination> = {
   maxWords: Infinity,
   read(launcher, text) {
     const toNumber = splitAtNumber(text);
-    if (toNumber) return draft(toNumber.address, toNumber.address, toNumber.message);
+    if (toNumber) return destination(toNumber.address, toNumber.address, toNumber.message);
     return lookUp(launcher, text, (book) => {
       const { people, address, message } = splitAtName(book, text);
       if (!address) return MISMATCH;
-      return oneOf(people.flatMap(recipientsOf), address, ({ name, number }) =>
-        draft(name, number, message),
+      return oneOf(recipientsOf(people), address, ({ name, number }) =>
+        destination(name, number, message),
       );
     });
   },
@@ -65,7 +62,7 @@ function withMessage(name: string, message: string): string {
   return message ? `${name}: ${message}` : name;
 }
 
-function draft(name: string, number: string, message: string): Value<Destination> {
+function destination(name: string, number: string, message = ''): Value<Destination> {
   return value({ number, message }, withMessage(name, message));
 }
 

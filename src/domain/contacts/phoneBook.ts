@@ -1,4 +1,5 @@
 import { uniq, uniqWith } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import { isSameNumber } from '../addresses/phoneNumber';
 import { compact, wordsOf } from '../matching/fold';
 import type { Contact, ContactNumber } from './facts';
@@ -9,15 +10,27 @@ export interface Person {
   readonly foldedName: string;
   /** The name from each of its words on, without spaces, so that `obrien` finds Sean O'Brien. */
   readonly keys: readonly string[];
-  readonly numbers: readonly ContactNumber[];
+  /** Comparing numbers is costly, so it waits until the person is found. */
+  readonly recipients: () => readonly Recipient[];
 }
 
 export interface Recipient extends ContactNumber {
   readonly name: string;
+  /** The name, and the label too where the person has several numbers. */
+  readonly title: string;
 }
 
 /** People in alphabetical order, filed under the first letter of each word of their names. */
 export type PhoneBook = ReadonlyMap<string, readonly Person[]>;
+
+function toRecipients(name: string, numbers: readonly ContactNumber[]): Recipient[] {
+  const usable = numbers.filter(({ number }) => number.trim() !== '');
+  const distinct = uniqWith(usable, (a, b) => isSameNumber(a.number, b.number));
+  return distinct.map(({ label, number }) => {
+    const title = label && distinct.length > 1 ? `${name} ${compact(label)}` : name;
+    return { name, title, label, number };
+  });
+}
 
 function peopleOf(contacts: readonly Contact[]): Person[] {
   const numbersByName = new Map<string, ContactNumber[]>();
@@ -27,7 +40,8 @@ function peopleOf(contacts: readonly Contact[]): Person[] {
   return Array.from(numbersByName, ([name, numbers]) => {
     const words = wordsOf(name);
     const keys = words.map((_, first) => words.slice(first).join(''));
-    return { name, numbers, keys, foldedName: words.join(' ') };
+    const recipients = once(() => toRecipients(name, numbers));
+    return { name, recipients, keys, foldedName: words.join(' ') };
   }).sort((a, b) => Number(a.foldedName > b.foldedName) - Number(a.foldedName < b.foldedName));
 }
 
@@ -81,20 +95,16 @@ export function hasWholeWords(person: Person, foldedWords: string): boolean {
   return ` ${person.foldedName} `.includes(` ${foldedWords} `);
 }
 
-export function recipientsOf({ name, numbers }: Person): Recipient[] {
-  const usable = numbers.filter(({ number }) => number.trim() !== '');
-  return uniqWith(usable, (a, b) => isSameNumber(a.number, b.number)).map((saved) => ({
-    ...saved,
-    name,
-  }));
+export function recipientsOf(people: readonly Person[]): Recipient[] {
+  return people.flatMap((person) => person.recipients());
 }
 
 /** A last word that is no part of the name may say which number is meant: `alex work`. */
 export function findRecipients(book: PhoneBook, text: string): Recipient[] {
   const people = findPeople(book, text);
-  if (people.length > 0) return people.flatMap(recipientsOf);
+  if (people.length > 0) return recipientsOf(people);
   const words = wordsOf(text);
-  return findPeople(book, words.slice(0, -1).join(' '))
-    .flatMap(recipientsOf)
-    .filter(({ label }) => label !== null && compact(label) === words.at(-1));
+  return recipientsOf(findPeople(book, words.slice(0, -1).join(' '))).filter(
+    ({ label }) => label !== null && compact(label) === words.at(-1),
+  );
 }
