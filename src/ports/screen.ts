@@ -9,6 +9,8 @@ export interface ScreenPort {
   lock(): boolean;
   /** Works without accessibility on most phones. */
   openShade(): boolean;
+  /** The launcher's window gains focus, before which Android shows no keyboard. Returns the stop. */
+  onWindowFocus(listener: () => void): () => void;
   /** Back, pressed on the launcher. The listener returns true to consume it. Returns the stop. */
   onBack(listener: () => boolean): () => void;
 }

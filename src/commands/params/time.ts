@@ -1,5 +1,5 @@
 import { checkDuration } from '../../domain/sessions/lengths';
-import { formatDuration, formatTime } from '../../domain/time/format';
+import { formatExactDuration, formatTime } from '../../domain/time/format';
 import { parseDuration } from '../../domain/time/parseDuration';
 import { parseTime } from '../../domain/time/parseTime';
 import { MINUTE_MS } from '../../domain/time/units';
@@ -20,13 +20,13 @@ export function duration(options: DurationOptions): Param<number> {
   const { usage = '<duration>', minMs = MINUTE_MS, maxMs, bareUnitMs, usual = [] } = options;
   return {
     usage,
-    // "1 hour and 30 minutes"
-    maxWords: 5,
+    // "for one hour and twenty five minutes"
+    maxWords: 7,
     read(_, text) {
       const durationMs = parseDuration(text, bareUnitMs);
       if (durationMs === null) return MISMATCH;
       const checked = checkDuration(durationMs, minMs, maxMs);
-      return checked.ok ? value(durationMs, formatDuration(durationMs)) : refused(checked.reason);
+      return checked.ok ? value(durationMs, formatExactDuration(durationMs)) : refused(checked.reason);
     },
     complete: (_, text) => startingWith(text, usual),
   };
@@ -35,7 +35,8 @@ export function duration(options: DurationOptions): Param<number> {
 /** Reads a minute of the day. */
 export const timeOfDay: Param<number> = {
   usage: '<time>',
-  maxWords: 3,
+  // "at 7 30 in the morning"
+  maxWords: 6,
   read({ ports }, text) {
     const minute = parseTime(text);
     return minute === null ? MISMATCH : value(minute, formatTime(minute, ports.clock.formats()));
