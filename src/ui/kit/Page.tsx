@@ -6,21 +6,26 @@ import { SPACE } from '../theme/metrics';
 import { Screen } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useBack } from './useBack';
 
 interface PageProps {
   readonly title: string;
   /** At the right of the header: a plain `Button`. */
   readonly action?: ReactNode;
-  /** Stays at the bottom, above the keyboard: a `ButtonRow` or a search field. */
+  /** Stays at the top: a search field. */
+  readonly toolbar?: ReactNode;
+  /** Stays at the bottom, above the keyboard: a `ButtonRow`. */
   readonly footer?: ReactNode;
   readonly testID?: string;
-  /** Goes back through the navigator unless given. */
+  /** For a page that a screen shows in its own place. Android's Back calls it too. */
   readonly onBack?: () => void;
   readonly children?: ReactNode;
 }
 
-function Scaffold({ title, action, footer, testID, onBack, children }: PageProps): ReactNode {
+function Scaffold(props: PageProps): ReactNode {
+  const { title, action, toolbar, footer, testID, onBack, children } = props;
   const navigation = useNavigation();
+  useBack(onBack);
   return (
     <Screen testID={testID}>
       <View style={styles.header}>
@@ -36,6 +41,7 @@ function Scaffold({ title, action, footer, testID, onBack, children }: PageProps
         </Text>
         {action}
       </View>
+      {toolbar}
       {children}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Screen>
@@ -58,13 +64,14 @@ type ListPageProps<T> = Omit<PageProps, 'children'> & FlatListProps<T>;
 export function ListPage<T>({
   title,
   action,
+  toolbar,
   footer,
   testID,
   onBack,
   ...list
 }: ListPageProps<T>): ReactNode {
   return (
-    <Scaffold {...{ title, action, footer, testID, onBack }}>
+    <Scaffold {...{ title, action, toolbar, footer, testID, onBack }}>
       <FlatList keyboardShouldPersistTaps="handled" initialNumToRender={16} {...list} />
     </Scaffold>
   );

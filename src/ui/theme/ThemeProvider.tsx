@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { UnistylesRuntime, useUnistyles } from 'react-native-unistyles';
+import type { Settings } from '../../runtime/settings';
 import { PALETTES } from './palettes';
 import { ChosenTextScale, TEXT_SCALES } from './textScale';
 
 interface Props {
-  readonly mode: 'dark' | 'light' | 'system';
-  readonly scheme: 'green' | 'mono' | 'amber';
-  readonly textSize: keyof typeof TEXT_SCALES;
+  readonly mode: Settings['theme'];
+  readonly scheme: Settings['scheme'];
+  readonly textSize: Settings['textSize'];
   readonly children: ReactNode;
 }
 

@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { TYPE } from '../theme/metrics';
+import { useTextScale } from '../theme/textScale';
+
+const BLINK_MS = 600;
+
+/** The block on an empty line, which blinks with the keyboard up or down. */
+export function Cursor(): ReactNode {
+  const scale = useTextScale();
+  const isStill = useReducedMotion();
+  const [isLit, setIsLit] = useState(true);
+
+  // A timer rests while the launcher is off screen, and an endless animation would ask for every frame.
+  useEffect(() => {
+    if (isStill) return;
+    const timer = setInterval(() => setIsLit((was) => !was), BLINK_MS);
+    return () => clearInterval(timer);
+  }, [isStill]);
+
+  return <View testID="cursor" style={styles.cursor(isLit || isStill, scale)} />;
+}
+
+function useReducedMotion(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const changes = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => changes.remove();
+  }, []);
+  return isReduced;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  cursor: (isLit: boolean, scale: number) => ({
+    position: 'absolute',
+    pointerEvents: 'none',
+    width: TYPE.body.fontSize * 0.6 * scale,
+    height: TYPE.body.fontSize * 1.4 * scale,
+    // Unlit, it still covers the input's own caret, which pasting needs and so cannot be hidden.
+    backgroundColor: isLit ? theme.ink : theme.ground,
+  }),
+}));

@@ -1,0 +1,135 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { attempt } from '../../commands/line/attempt';
+import { choose, complete, submit } from '../../commands/line/submit';
+import { suggest } from '../../commands/line/suggest';
+import type { Entry } from '../../domain/apps/entries';
+import { earlierLines } from '../../runtime/prompt/output';
+import { listen } from '../../runtime/utilities/voice';
+import { Input } from '../kit/Input';
+import { Text } from '../kit/Text';
+import { Touchable } from '../kit/Touchable';
+import { useBack } from '../kit/useBack';
+import { SPACE } from '../theme/metrics';
+import { useTextScale } from '../theme/textScale';
+import { useLauncher } from '../useLauncher';
+import { Cursor } from './Cursor';
+import { type Draft, draftOf, recall } from './recall';
+import { Suggestions } from './Suggestions';
+import { useKeyboardOnArrival } from './useKeyboardOnArrival';
+
+export interface LineHandle {
+  /** Puts text in the prompt, ready to be edited. */
+  fill(text: string): void;
+  reset(): void;
+}
+
+interface Props {
+  readonly ref: Ref<LineHandle>;
+  readonly maxSuggestions: number;
+  readonly onHold: (entry: Entry) => void;
+  readonly onChange: () => void;
+  /** Shown while there is nothing to suggest. */
+  readonly children: ReactNode;
+}
+
+/** The typed text lives here, so that a keystroke renders only the input and the suggestions. */
+export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: Props): ReactNode {
+  const launcher = useLauncher();
+  const hint = useTextScale() > 1 ? ' help' : '  an app, or help';
+  const input = useRef<TextInput>(null);
+  const [draft, setDraft] = useState<Draft>(draftOf(''));
+  const { text } = draft;
+
+  function write(next: string): void {
+    setDraft(draftOf(next));
+    onChange();
+  }
+  function fill(next: string): void {
+    write(next);
+    if (next) input.current?.focus();
+  }
+  const reset = (): void => write('');
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const { key } = event.nativeEvent;
+    const isShifted = 'shiftKey' in event.nativeEvent && event.nativeEvent.shiftKey;
+    if (key === 'ArrowUp' || key === 'ArrowDown') {
+      event.preventDefault();
+      setDraft(recall(draft, earlierLines(launcher), key === 'ArrowUp' ? 1 : -1));
+    } else if (key === 'Escape') {
+      reset();
+    } else if (key === 'Tab' && !isShifted) {
+      // With nothing left to complete, Tab moves on as it does anywhere else.
+      const completed = complete(launcher, text);
+      if (completed !== text) event.preventDefault();
+      setDraft(draftOf(completed));
+    }
+  }
+
+  useImperativeHandle(ref, () => ({ fill, reset }));
+  useKeyboardOnArrival(input);
+  useBack(text ? reset : undefined);
+
+  const all = suggest(launcher, text);
+  // Where not all fit, the search row at the far end stays.
+  const rows = all.filter(
+    (_, place) => place === 0 || place < maxSuggestions - 1 || place === all.length - 1,
+  );
+
+  return (
+    <>
+      <View style={rows.length > 0 ? styles.away : null}>{children}</View>
+      <Suggestions
+        rows={rows}
+        onChoose={(row) => fill(choose(launcher, text, row))}
+        onHold={(entry) => {
+          reset();
+          onHold(entry);
+        }}
+      />
+      <View style={styles.line}>
+        <Text aria-hidden>{'> '}</Text>
+        <View style={styles.field}>
+          <Input
+            ref={input}
+            testID="prompt"
+            aria-label="prompt"
+            placeholder={hint}
+            value={text}
+            enterKeyHint="go"
+            importantForAutofill="no"
+            blurOnSubmit={false}
+            onChangeText={write}
+            onKeyPress={onKeyPress}
+            onSubmitEditing={({ nativeEvent }) => write(submit(launcher, nativeEvent.text))}
+          />
+          {text ? null : <Cursor />}
+        </View>
+        <Touchable
+          aria-label={text ? 'clear the line' : 'mic, voice input'}
+          onPress={text ? reset : () => attempt(launcher, () => listen(launcher))}
+          style={styles.control}
+        >
+          <Text size={text ? 'body' : 'small'} tone="dim">
+            {text ? '×' : 'mic'}
+          </Text>
+        </Touchable>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  away: { display: 'none' },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.gutter,
+    borderTopWidth: 1,
+    borderColor: theme.rule,
+  },
+  field: { flex: 1, justifyContent: 'center' },
+  control: { alignSelf: 'stretch', paddingHorizontal: SPACE.gutter },
+}));

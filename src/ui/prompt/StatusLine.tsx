@@ -1,0 +1,34 @@
+import { uniq } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { submit } from '../../commands/line/submit';
+import { spoken } from '../../domain/apps/entries';
+import { statusOf } from '../../runtime/status';
+import { Text } from '../kit/Text';
+import { Touchable } from '../kit/Touchable';
+import { SPACE } from '../theme/metrics';
+import { useLauncher } from '../useLauncher';
+
+/** Shown only while something runs or cannot work. A tap prints the whole of it. */
+export function StatusLine({ isCompact }: { readonly isCompact: boolean }): ReactNode {
+  const launcher = useLauncher();
+  const { running, problems } = statusOf(launcher);
+  const summary = uniq([...running, ...problems].map(({ text }) => text)).join(' · ');
+  if (!summary) return null;
+  return (
+    <Touchable
+      testID="status"
+      aria-label={`status: ${spoken(summary)}`}
+      onPress={() => submit(launcher, 'status')}
+      style={styles.status}
+    >
+      <Text size="small" numberOfLines={isCompact ? 1 : 2}>
+        {problems.length > 0 ? `! ${summary}` : summary}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { maxWidth: '100%', paddingHorizontal: SPACE.gutter },
+});
