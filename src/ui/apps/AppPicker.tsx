@@ -1,7 +1,6 @@
-import { partition, uniqBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type Entry, spoken } from '../../domain/apps/entries';
-import { allApps } from '../../runtime/apps/catalog';
 import { findEntries } from '../../runtime/apps/search';
 import { CheckRow } from '../kit/Choices';
 import { EmptyState } from '../kit/EmptyState';
@@ -10,6 +9,7 @@ import { Note } from '../kit/Note';
 import { ListPage } from '../kit/Page';
 import { Row } from '../kit/Row';
 import { useLauncher } from '../useLauncher';
+import { eachApp } from './candidates';
 
 interface Props {
   readonly title: string;
@@ -29,7 +29,7 @@ interface Props {
 export function AppPicker(props: Props): ReactNode {
   const { note, entries: offered, isChosen, detailOf, onPick, ...page } = props;
   const launcher = useLauncher();
-  const entries = offered ?? uniqBy(allApps(launcher), (entry) => entry.app);
+  const entries = offered ?? eachApp(launcher);
   const [query, setQuery] = useState('');
   // Fixed on arrival, so that a row never moves from under the finger that ticked it.
   const [leading] = useState(

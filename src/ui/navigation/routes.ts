@@ -1,6 +1,20 @@
 import type { ScreenName } from '../../runtime/screen/requests';
 
-export type PageName = ScreenName | 'RestrictedSettings' | 'Schedules' | 'Limits' | 'Data';
+export type PageName =
+  | ScreenName
+  | 'Pins'
+  | 'Aliases'
+  | 'Groups'
+  | 'HiddenApps'
+  | 'Shortcuts'
+  | 'SearchEngine'
+  | 'Pauses'
+  | 'Theme'
+  | 'TextSize'
+  | 'RestrictedSettings'
+  | 'Schedules'
+  | 'Limits'
+  | 'Data';
 
 declare global {
   namespace ReactNavigation {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Entry } from '../../domain/apps/entries';
 import { setSwipeUpEntry, swipeUpEntryOf } from '../../runtime/apps/swipeUp';
 import { AppPicker } from '../apps/AppPicker';
-import { appsAndShortcuts } from '../apps/appsAndShortcuts';
+import { appsAndShortcuts } from '../apps/candidates';
 import { Button, ButtonRow } from '../kit/Button';
 import { toastIfRefused } from '../kit/Toasts';
 import { useLauncher } from '../useLauncher';
@@ -20,7 +20,7 @@ export function SwipeUpScreen(): ReactNode {
   return (
     <AppPicker
       title="swipe-up app"
-      note={`a swipe up on the home screen opens ${current?.title ?? 'the app you choose'}`}
+      note={`A swipe up on the home screen opens ${current?.title ?? 'the app you choose'}.`}
       entries={appsAndShortcuts(launcher)}
       onPick={choose}
       footer={
