@@ -3,7 +3,6 @@ import './theme/unistyles';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Launcher } from '../runtime/core/context';
 import { recordFault } from '../runtime/core/faults';
 import { settingOf } from '../runtime/settings';
@@ -44,9 +43,9 @@ function Surroundings({ children }: { readonly children: ReactNode }): ReactNode
       textSize={settingOf(launcher, 'textSize')}
     >
       <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <View style={{ flex: 1, paddingBottom: keyboardDp }}>{children}</View>
-        </SafeAreaProvider>
+        <View testID="above-keyboard" style={{ flex: 1, paddingBottom: keyboardDp }}>
+          {children}
+        </View>
       </GestureHandlerRootView>
     </ThemeProvider>
   );

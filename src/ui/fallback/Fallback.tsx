@@ -24,6 +24,12 @@ interface Way {
   readonly open: () => boolean | void;
 }
 
+/** Without a first guess, nothing is drawn until Android has measured the window. */
+const UNMEASURED = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 /** A home screen must always open apps. This one needs no storage, launcher, navigator or theme. */
 export function Fallback({ ports, reason, onRetry }: Props): ReactNode {
   const icons = useIcons(ports.apps);
@@ -51,7 +57,7 @@ export function Fallback({ ports, reason, onRetry }: Props): ReactNode {
   }
 
   return (
-    <SafeAreaProvider style={[styles.ground, { paddingBottom }]}>
+    <SafeAreaProvider initialMetrics={UNMEASURED} style={[styles.ground, { paddingBottom }]}>
       <SafeAreaView testID="fallback" style={styles.ground}>
         <Native.StatusBar barStyle="light-content" />
         <Native.View role="alert" style={styles.notice}>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import type { Result } from '../../domain/result';
 import { SPACE, TOUCH_DP } from '../theme/metrics';
 import { Text } from './Text';
@@ -62,7 +61,7 @@ const CONFIG = { line: renderLine };
 
 /** Toasts hang under the header: clear of the way back, the keyboard and the main button. */
 export function Toasts(): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { top } = useUnistyles().rt.insets;
   return <Toast type="line" config={CONFIG} topOffset={top + TOUCH_DP + SPACE.small} />;
 }
 
