@@ -9,7 +9,7 @@ import { start } from '../support/start';
 const INSTAGRAM = 'com.instagram.android';
 const granted = ['usage', 'post', 'alarms'];
 
-const todayLine = async (user) => (await user.run('stats insta')).at(-1);
+const todayLine = async (user) => (await user.run('stats insta'))[1];
 const soFar = ({ launcher, phone }) =>
   usageToday(launcher, [`${phone.inspect.profileId('personal')}:${INSTAGRAM}`]);
 

@@ -4,7 +4,7 @@ import type { AppUsage } from './days';
 import { DAYS_IN_WEEK, type WeekComparison, type WeekTotal } from './week';
 
 /** A longer title pushes its own figures along, and no others. */
-const MAX_TITLE_COLUMN = 12;
+const MAX_TITLE_COLUMN = 10;
 
 interface UsageRow {
   readonly title: string;
@@ -25,13 +25,14 @@ export function formatUsage({ foregroundMs, opens }: AppUsage): string {
   return `${formatScreenTime(foregroundMs)}, ${plural(opens, 'open')}`;
 }
 
-/** A way to write each of these rows so that their figures line up. */
-export function inColumns(rows: readonly UsageRow[]): (row: UsageRow) => string {
+export function inColumns(rows: readonly UsageRow[]): string[] {
   const timeOf = ({ usage }: UsageRow): string => formatScreenTime(usage.foregroundMs);
   const titleWidth = Math.min(MAX_TITLE_COLUMN, Math.max(...rows.map((row) => row.title.length)));
   const timeWidth = Math.max(...rows.map((row) => timeOf(row).length));
-  return (row) =>
-    `${row.title.padEnd(titleWidth + timeWidth - timeOf(row).length)} ${formatUsage(row.usage)}`;
+  return rows.map((row) => {
+    const title = row.title.padEnd(titleWidth + timeWidth - timeOf(row).length);
+    return `${title}  ${formatUsage(row.usage)}`;
+  });
 }
 
 export function formatWeekTotal({ totalMs, daysRecorded }: WeekTotal): string {

@@ -53,7 +53,7 @@ export function showToday(launcher: Launcher): Promise<void> {
   });
 }
 
-/** One app, or a group as one. Today comes after the bars, to be nearest the prompt. */
+/** One app, or a group as one. */
 export function showApps(
   launcher: Launcher,
   title: string,
@@ -74,11 +74,11 @@ export function showApps(
     const unmeasured = shown.filter((app) => !hasScreenTime(launcher, app));
     return [
       title,
-      ...chart(days, dates, (day) => usageOfAll(day, packageNames).foregroundMs),
       `today ${formatUsage(usageOfAll(days[todayOf(now)], packageNames))}`,
+      ...limitsLeft(launcher, shown),
+      ...chart(days, dates, (day) => usageOfAll(day, packageNames).foregroundMs),
       ...(unmeasured.length > 0 ? [`no data for ${titlesOf(launcher, unmeasured)}`] : []),
       ...pauses,
-      ...limitsLeft(launcher, shown),
     ];
   });
 }
@@ -111,18 +111,15 @@ async function printFresh(launcher: Launcher, replyTo: (days: UsageDays) => Repl
   else print(launcher, { text: 'screen time could not be read', hint: 'try again' });
 }
 
-function topApps(launcher: Launcher, day: UsageDay): Line[] {
+function topApps(launcher: Launcher, day: UsageDay): string[] {
   const [personal] = profilesOf(launcher, 'personal');
   if (!personal) return [];
-  const rows = mostUsed(day, TOP_APPS).map(([packageName, usage]) => {
-    const apps = [appKeyOf({ profileId: personal.id, packageName })];
-    return { title: titlesOf(launcher, apps), usage, apps };
-  });
-  const format = inColumns(rows);
-  return rows.map((row) => ({
-    text: format(row),
-    onTap: () => launcher.spawn('stats', () => showApps(launcher, row.title, row.apps)),
-  }));
+  return inColumns(
+    mostUsed(day, TOP_APPS).map(([packageName, usage]) => ({
+      title: titlesOf(launcher, [appKeyOf({ profileId: personal.id, packageName })]),
+      usage,
+    })),
+  );
 }
 
 function backedOut(launcher: Launcher, includes: (app: AppKey) => boolean): Line[] {

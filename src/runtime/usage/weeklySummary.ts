@@ -7,6 +7,8 @@ import { compareWeeks, lastSummaryTime, type WeekComparison } from '../../domain
 import type { Notice } from '../../ports/notices';
 import type { Launcher, Outlook, Pass } from '../core/context';
 import { derived } from '../core/memory';
+import { isWorking, permissionLine } from '../permissions';
+import type { Line } from '../prompt/output';
 import { settingOf } from '../settings';
 import { latestUsage } from './ledger';
 import { ensureFreshUsage, FRESH_MS } from './read';
@@ -49,6 +51,12 @@ export function reconcileWeeklySummary(
     launcher.store.record(() => summarisedSundays.set([...done, date].slice(-SUNDAYS_KEPT)));
   }
   return { dueAtSteadyMs: isWanted ? toSteadyMs(next.toMillis(), pass.now) : null };
+}
+
+/** Why a summary could not be given, with the way to mend it. */
+export function weeklySummaryProblem(launcher: Launcher): Line | null {
+  if (!isWorking(launcher, 'usage')) return permissionLine(launcher, 'usage');
+  return launcher.ports.notices.canPost('weekly') ? null : permissionLine(launcher, 'post');
 }
 
 /** False while the log has not been read as far as that Sunday. After a boot that takes an unlock. */

@@ -1,5 +1,26 @@
 import type { ReactNode } from 'react';
+import { formatTime } from '../../domain/time/format';
+import { SUMMARY_MINUTE_OF_DAY } from '../../domain/usage/week';
+import { changeSetting, settingOf } from '../../runtime/settings';
+import { weeklySummaryProblem } from '../../runtime/usage/weeklySummary';
+import { SwitchRow } from '../kit/Choices';
+import { Row } from '../kit/Row';
+import { toastIfRefused } from '../kit/Toasts';
+import { useLauncher } from '../useLauncher';
 
 export function WeeklySummaryRow(): ReactNode {
-  return null;
+  const launcher = useLauncher();
+  const isOn = settingOf(launcher, 'weeklySummaryEnabled');
+  const problem = isOn ? weeklySummaryProblem(launcher) : null;
+  return (
+    <>
+      <SwitchRow
+        label="weekly summary"
+        detail={`sundays at ${formatTime(SUMMARY_MINUTE_OF_DAY, launcher.ports.clock.formats())}`}
+        value={isOn}
+        onChange={(value) => toastIfRefused(changeSetting(launcher, 'weeklySummaryEnabled', value))}
+      />
+      {problem ? <Row label={problem.text} detail={problem.hint} onPress={problem.onTap} /> : null}
+    </>
+  );
 }
