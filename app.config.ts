@@ -1,7 +1,6 @@
 // Lets Expo load the plugins, which are TypeScript.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { withPlugins } from 'expo/config-plugins';
 import { version } from './package.json';
 import { withForwardingActivity } from './plugins/withForwardingActivity';
 import { withHomeActivity } from './plugins/withHomeActivity';
@@ -42,9 +41,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withPlugins(config, [
+export default [
   withHomeActivity,
   withForwardingActivity,
   withoutDeviceTransfer,
   withoutDebugPermissions,
-]);
+].reduce((edited, plugin) => plugin(edited), config);
