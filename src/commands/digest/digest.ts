@@ -14,7 +14,7 @@ import { type Command, form } from '../command';
 import { type Param, startingWith, word } from '../params/param';
 import { timeOfDay } from '../params/time';
 import { allowCommands } from './allow';
-import { passWordForms } from './passWords';
+import { passingWordForms } from './passingWords';
 
 const digestTime: Param<number> = {
   ...timeOfDay,
@@ -69,7 +69,7 @@ export const digestCommands: readonly Command[] = [
       form([], show),
       form([word('add'), timeOfDay], (launcher, _, minute) => addTime(launcher, minute)),
       form([word('remove'), digestTime], (launcher, _, minute) => removeTime(launcher, minute)),
-      ...passWordForms,
+      ...passingWordForms,
     ],
     examples: [
       'digest',

@@ -4,7 +4,7 @@ import { hasOneTimeCode } from './codes';
 import { allTextOf, charactersIn, contentOf } from './content';
 import type { PostedNotification } from './facts';
 import { MAX_HELD_CHARACTERS, MAX_HELD_LINES } from './held';
-import { hasPassWord } from './words';
+import { hasPassingWord } from './words';
 
 /** What is known of the app that posted a notification. */
 interface Sender {
@@ -16,7 +16,7 @@ interface Sender {
 
 interface Filter {
   readonly roles: Roles;
-  readonly passWords: readonly string[];
+  readonly passingWords: readonly string[];
   /** What this phone shows in place of a one-time code. */
   readonly redactionText: string | null;
 }
@@ -76,7 +76,7 @@ function isRedacted(text: string, redactionText: string | null): boolean {
 export function reasonToPass(
   notification: PostedNotification,
   sender: Sender,
-  { roles, passWords, redactionText }: Filter,
+  { roles, passingWords, redactionText }: Filter,
 ): PassReason | null {
   if (sender.isAllowed) return 'allowed';
   // Without the home role, private space is a profile that Android does not list.
@@ -95,5 +95,5 @@ export function reasonToPass(
   if (characters > MAX_HELD_CHARACTERS || lines.length > MAX_HELD_LINES) return 'tooLong';
   if (isRedacted(text, redactionText)) return 'redacted';
   if (hasOneTimeCode(text)) return 'code';
-  return hasPassWord(text, passWords) ? 'word' : null;
+  return hasPassingWord(text, passingWords) ? 'word' : null;
 }

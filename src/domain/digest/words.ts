@@ -2,8 +2,8 @@ import { uniqBy } from 'es-toolkit/array';
 import { fold, tidy } from '../matching/fold';
 import { ok, type Result, refuse } from '../result';
 
-export const MAX_PASS_WORDS = 100;
-const MAX_PASS_WORD_CHARACTERS = 60;
+export const MAX_PASSING_WORDS = 100;
+const MAX_PASSING_WORD_CHARACTERS = 60;
 
 const SEPARATORS = /[,;\n，、،]/;
 const QUOTES = /^["'“”„«‘]+|["'“”»’]+$/g;
@@ -11,7 +11,7 @@ const QUOTES = /^["'“”„«‘]+|["'“”»’]+$/g;
 const SHORT_WORD = /^[a-z\d]{1,4}$/;
 
 /** Whether the text holds one of the words, whatever its case, accents or ending. */
-export function hasPassWord(text: string, words: readonly string[]): boolean {
+export function hasPassingWord(text: string, words: readonly string[]): boolean {
   if (words.length === 0) return false;
   const folded = ` ${fold(text)}`;
   return words.map(fold).some((word) => {
@@ -21,19 +21,19 @@ export function hasPassWord(text: string, words: readonly string[]): boolean {
   });
 }
 
-export function isPassWord(word: string): boolean {
-  return word.length <= MAX_PASS_WORD_CHARACTERS && tidy(word) !== '';
+export function isPassingWord(word: string): boolean {
+  return word.length <= MAX_PASSING_WORD_CHARACTERS && tidy(word) !== '';
 }
 
 /** Reads "school, Mia" as two words. A word may be a phrase. */
-export function parsePassWords(typed: string): Result<string[]> {
+export function parsePassingWords(typed: string): Result<string[]> {
   const words = typed
     .split(SEPARATORS)
     .map((word) => word.trim().replace(QUOTES, '').replace(/\s+/g, ' ').trim())
     .filter((word) => tidy(word) !== '');
   if (words.length === 0) return refuse('type a word');
-  if (!words.every(isPassWord)) {
-    return refuse(`max ${MAX_PASS_WORD_CHARACTERS} characters a word`);
+  if (!words.every(isPassingWord)) {
+    return refuse(`max ${MAX_PASSING_WORD_CHARACTERS} characters a word`);
   }
   return ok(uniqBy(words, fold));
 }

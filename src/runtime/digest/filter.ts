@@ -7,7 +7,7 @@ import { hasLauncherIcon, rolesOf } from '../apps/roles';
 import type { Launcher } from '../core/context';
 import { permissionState } from '../permissions';
 import { isAllowed } from './allowed';
-import { passWordsOf } from './passWords';
+import { passingWordsOf } from './passingWords';
 import { isDigestOn } from './times';
 
 export type Holdable = PostedNotification & AppRef;
@@ -42,7 +42,7 @@ export function holdable(
   const before = launcher.store.values.shadeBeforeHolding.get();
   const filter = {
     roles: rolesOf(launcher),
-    passWords: passWordsOf(launcher),
+    passingWords: passingWordsOf(launcher),
     redactionText: launcher.ports.shade.redactionText(),
   };
   return notifications.filter((notification): notification is Holdable => {

@@ -28,3 +28,8 @@ export function forgetTapActions({ ports, store }: Launcher, keys: readonly stri
 export function senderTitle(launcher: Launcher, app: AppKey): string {
   return titleOf(launcher, app) ?? refOf(app).packageName;
 }
+
+/** How many were dropped past the limit since the last summary. */
+export function droppedCountOf(launcher: Launcher): number {
+  return launcher.store.values.droppedCount.get();
+}

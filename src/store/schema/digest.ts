@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { MAX_DIGEST_TIMES } from '../../domain/digest/slots';
-import { isPassWord, MAX_PASS_WORDS } from '../../domain/digest/words';
+import { isPassingWord, MAX_PASSING_WORDS } from '../../domain/digest/words';
 import { defineValue } from '../definitions';
 import { countSchema, dateKeySchema } from './ids';
 
@@ -15,8 +15,8 @@ export const digestTables = {};
 /** The user's choices. The other values are bookkeeping, which belongs to this phone. */
 export const digestSettingValues = {
   digestTimes: defineValue(z.array(digestTimeSchema).check(z.maxLength(MAX_DIGEST_TIMES)), []),
-  passWords: defineValue(
-    z.array(z.string().check(z.refine(isPassWord))).check(z.maxLength(MAX_PASS_WORDS)),
+  passingWords: defineValue(
+    z.array(z.string().check(z.refine(isPassingWord))).check(z.maxLength(MAX_PASSING_WORDS)),
     [],
   ),
 };

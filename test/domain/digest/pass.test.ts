@@ -1,7 +1,7 @@
 import { isEssential } from '../../../src/domain/digest/essentials';
 import { isLiveCallOrAlarm } from '../../../src/domain/digest/live';
 import { reasonToPass } from '../../../src/domain/digest/pass';
-import { hasPassWord, parsePassWords } from '../../../src/domain/digest/words';
+import { hasPassingWord, parsePassingWords } from '../../../src/domain/digest/words';
 import { posted } from './posted';
 
 const roles = {
@@ -13,7 +13,7 @@ const roles = {
   calendars: ['calendar'],
   maps: ['maps'],
 };
-const filter = { roles, passWords: ['school'], redactionText: 'Vertraulicher Inhalt verborgen' };
+const filter = { roles, passingWords: ['school'], redactionText: 'Vertraulicher Inhalt verborgen' };
 const ordinary = { profileKind: 'personal', isAllowed: false, hasLauncherIcon: true };
 const said = (text) => ({ sender: 'Ann', text, sentAtMs: 1 });
 
@@ -81,17 +81,17 @@ describe('words that always pass', () => {
     ['a.*', 'bcd', false],
     ['Ann', 'planning', false],
   ])('%s in %j: %s', (word, text, passes) => {
-    expect(hasPassWord(text, [word])).toBe(passes);
+    expect(hasPassingWord(text, [word])).toBe(passes);
   });
 
   test('typed words are split, unquoted and counted once', () => {
-    expect(parsePassWords(' "school",Mia ， day  care,, MIA').value).toEqual([
+    expect(parsePassingWords(' "school",Mia ， day  care,, MIA').value).toEqual([
       'school',
       'Mia',
       'day care',
     ]);
-    expect(parsePassWords(' , \u200b').reason).toBe('type a word');
-    expect(parsePassWords('a'.repeat(61)).reason).toBe('max 60 characters a word');
+    expect(parsePassingWords(' , \u200b').reason).toBe('type a word');
+    expect(parsePassingWords('a'.repeat(61)).reason).toBe('max 60 characters a word');
   });
 });
 

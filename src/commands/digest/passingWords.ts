@@ -1,6 +1,10 @@
-import { parsePassWords } from '../../domain/digest/words';
+import { parsePassingWords } from '../../domain/digest/words';
 import type { Launcher } from '../../runtime/core/context';
-import { addPassWords, passWordsOf, removePassWords } from '../../runtime/digest/passWords';
+import {
+  addPassingWords,
+  passingWordsOf,
+  removePassingWords,
+} from '../../runtime/digest/passingWords';
 import { print, report } from '../../runtime/prompt/output';
 import { type Form, form } from '../command';
 import { type Param, refused, startingWith, value, word } from '../params/param';
@@ -9,7 +13,7 @@ const words: Param<string[]> = {
   usage: '<words>',
   maxWords: Infinity,
   read(_, text) {
-    const parsed = parsePassWords(text);
+    const parsed = parsePassingWords(text);
     return parsed.ok ? value(parsed.value, parsed.value.join(', ')) : refused(parsed.reason);
   },
 };
@@ -19,21 +23,21 @@ const savedWords: Param<string[]> = {
   complete: (launcher, text) =>
     startingWith(
       text,
-      passWordsOf(launcher).map((each) => each.toLowerCase()),
+      passingWordsOf(launcher).map((each) => each.toLowerCase()),
     ),
 };
 
 function wordsLine(launcher: Launcher): string {
-  const all = passWordsOf(launcher);
+  const all = passingWordsOf(launcher);
   return all.length > 0 ? `always pass: ${all.join(', ')}` : 'no words always pass';
 }
 
-export const passWordForms: readonly Form[] = [
+export const passingWordForms: readonly Form[] = [
   form([word('pass')], (launcher) => print(launcher, wordsLine(launcher))),
   form([word('pass'), words], (launcher, _, added) =>
-    report(launcher, addPassWords(launcher, added), wordsLine(launcher)),
+    report(launcher, addPassingWords(launcher, added), wordsLine(launcher)),
   ),
   form([word('unpass'), savedWords], (launcher, _, removed) =>
-    report(launcher, removePassWords(launcher, removed), wordsLine(launcher)),
+    report(launcher, removePassingWords(launcher, removed), wordsLine(launcher)),
   ),
 ];
