@@ -4,6 +4,7 @@ import * as Localization from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 import { AppState, BackHandler, PermissionsAndroid } from 'react-native';
 import type { NativeModules } from '../../modules/launcher/nativeModules';
+import type { Formats } from '../domain/time/formats';
 import type { Ports } from '../ports/ports';
 import { readBattery } from './battery';
 import { createBilling } from './billing';
@@ -38,6 +39,8 @@ export function createAndroidPorts(wakeTask: WakeTask): Ports {
     LauncherScreen: screen,
     LauncherSignals: signals,
   } = native;
+  // Asked for on every keystroke, and slow to read. It cannot change without a signal.
+  let formats: Formats | undefined;
 
   return {
     apps: native.LauncherApps,
@@ -53,7 +56,7 @@ export function createAndroidPorts(wakeTask: WakeTask): Ports {
       zoneName: () => clock.zoneName(),
       offsetMinutesAt: (wallMs) => clock.offsetMinutesAt(wallMs),
       setAlarm: (atElapsedMs) => clock.setAlarm(atElapsedMs),
-      formats: () => readFormats(Localization),
+      formats: () => (formats ??= readFormats(Localization)),
       onMinute: (listener) => onMinute(AppState, clock, listener),
       delay,
     },
@@ -88,6 +91,10 @@ export function createAndroidPorts(wakeTask: WakeTask): Ports {
       pressHome: () => screen.pressHome(),
       lock: () => screen.lock(),
       openShade: () => screen.openShade(),
+      onWindowFocus(listener) {
+        const subscription = AppState.addEventListener('focus', listener);
+        return () => subscription.remove();
+      },
       onBack(listener) {
         const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
         return () => subscription.remove();
@@ -95,7 +102,10 @@ export function createAndroidPorts(wakeTask: WakeTask): Ports {
     },
 
     signals: {
-      take: () => signals.take(),
+      take() {
+        formats = undefined;
+        return signals.take();
+      },
       mute: (kinds) => signals.mute(kinds),
       onWake: (handler) => wakeTask.onWake(handler),
     },
