@@ -15,7 +15,8 @@ export const HELD_SCHEMA_SQL: string = `
     body TEXT NOT NULL
   );
   CREATE INDEX IF NOT EXISTS heldByKey ON held (key);
-  CREATE INDEX IF NOT EXISTS heldByGroup ON held (groupKey, lastPostedAtMs);
+  CREATE INDEX IF NOT EXISTS heldByGroup ON held (groupKey, lastPostedAtMs)
+    WHERE groupKey IS NOT NULL;
 `;
 
 const linesSchema = z.array(
@@ -99,12 +100,23 @@ export function removeHeld(database: Database, id: number): void {
   database.runSync('DELETE FROM held WHERE id = ?', [id]);
 }
 
-/** Drops the oldest items past the limit, and returns their keys. */
-export function dropOverflow(database: Database): string[] {
-  const oldest = database.getAllSync<{ id: number; key: string }>(
-    'SELECT id, key FROM held ORDER BY id LIMIT max(0, (SELECT count(*) FROM held) - ?)',
+interface Dropped {
+  readonly count: number;
+  /** Those under which nothing is held any more. */
+  readonly endedKeys: string[];
+}
+
+/** Drops the oldest items past the limit. */
+export function dropOverflow(database: Database): Dropped {
+  const oldest = database.getAllSync<{ id: number; key: string; goesOn: number }>(
+    `SELECT id, key, EXISTS (SELECT 1 FROM held WHERE key = old.key AND id > old.id) AS goesOn
+     FROM held AS old ORDER BY id LIMIT max(0, (SELECT count(*) FROM held) - ?)`,
     [MAX_HELD],
   );
-  for (const { id } of oldest) removeHeld(database, id);
-  return oldest.map(({ key }) => key);
+  const last = oldest.at(-1);
+  if (last) database.runSync('DELETE FROM held WHERE id <= ?', [last.id]);
+  return {
+    count: oldest.length,
+    endedKeys: oldest.filter(({ goesOn }) => !goesOn).map(({ key }) => key),
+  };
 }

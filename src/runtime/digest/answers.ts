@@ -2,7 +2,7 @@ import { differenceBy } from 'es-toolkit/array';
 import { appKeyOf } from '../../domain/apps/keys';
 import type { HeldItem } from '../../domain/digest/held';
 import { DONE, type Result, refuse } from '../../domain/result';
-import { countHeld, putHeld, removeHeld } from '../../store/held';
+import { countHeld, findHeld, putHeld, removeHeld } from '../../store/held';
 import { entryOfApp } from '../apps/catalog';
 import { launch } from '../apps/launch';
 import type { Launcher } from '../core/context';
@@ -12,7 +12,7 @@ import { isInFront } from '../screen/front';
 import { overlayOf } from '../screen/overlay';
 import { withdrawSummary } from './delivery';
 import { dropPastLimit } from './hold';
-import { forgetTapActions, senderTitle } from './items';
+import { senderTitle } from './items';
 
 /** What "Clear all" last removed. Its tap actions are kept for as long as it can be undone. */
 const cleared = memory((): { items: readonly HeldItem[] } => ({ items: [] }));
@@ -62,4 +62,10 @@ function remove(launcher: Launcher, items: readonly HeldItem[]): Result {
   });
   if (removed.ok && isEmpty) withdrawSummary(launcher);
   return removed;
+}
+
+/** Lets go of the tap actions that no held item needs any more. */
+function forgetTapActions({ ports, store }: Launcher, keys: readonly string[]): void {
+  const { database } = store;
+  if (database) ports.shade.forgetTapActions(keys.filter((key) => !findHeld(database, key)));
 }

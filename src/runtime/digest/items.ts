@@ -1,6 +1,6 @@
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import type { HeldItem } from '../../domain/digest/held';
-import { findHeld, heldFingerprint, listHeld } from '../../store/held';
+import { heldFingerprint, listHeld } from '../../store/held';
 import { titleOf } from '../apps/catalog';
 import type { Launcher } from '../core/context';
 import { derived } from '../core/memory';
@@ -16,13 +16,6 @@ export const heldItems: (launcher: Launcher) => readonly HeldItem[] = derived(
   ({ store: { database } }) => [database, database && heldFingerprint(database)],
   ([database]) => (database ? listHeld(database) : []),
 );
-
-/** Lets go of the tap actions that no held item needs any more. */
-export function forgetTapActions({ ports, store }: Launcher, keys: readonly string[]): void {
-  const { database } = store;
-  const unused = keys.filter((key) => !database || !findHeld(database, key));
-  if (unused.length > 0) ports.shade.forgetTapActions(unused);
-}
 
 /** Nothing private is ever held, so an app in a profile that has gone may be named. */
 export function senderTitle(launcher: Launcher, app: AppKey): string {
