@@ -22,7 +22,7 @@ const lasting = (kind, hours, apps = ['0:feed']) => ({
 const between = (startHour, endHour, days = [0, 1, 2, 3, 4, 5, 6], apps = ['0:feed']) => ({
   id: `${startHour}`,
   apps,
-  group: null,
+  detachedStartWallMs: null,
   days,
   startMinute: startHour * 60,
   endMinute: endHour * 60,
@@ -90,7 +90,7 @@ describe('the decision', () => {
 
 describe('a daily limit', () => {
   const use = (minutes, opens) => ({ foregroundMs: minutes * MINUTE_MS, opens });
-  const budget = { minutes: 30, opens: 5 };
+  const budget = { timeMs: 30 * MINUTE_MS, opens: 5 };
 
   test('runs out of time mid-use', () => {
     expect(isSpent(budget, use(29.99, 1), true)).toBe(false);
@@ -106,7 +106,7 @@ describe('a daily limit', () => {
 
   test('never has less than nothing left', () => {
     expect(remainderOf(budget, use(45, 2))).toEqual({ timeMs: 0, opens: 3 });
-    expect(remainderOf({ minutes: null, opens: 1 }, use(9, 2))).toEqual({ timeMs: null, opens: 0 });
+    expect(remainderOf({ timeMs: null, opens: 1 }, use(9, 2))).toEqual({ timeMs: null, opens: 0 });
   });
 
   test.each([
@@ -114,13 +114,13 @@ describe('a daily limit', () => {
     ['2027-03-28T00:00+01:00', 23],
     ['2027-10-31T00:00+02:00', 25],
   ])('spent at %s, it lifts after %d hours', (iso, hours) => {
-    const limit = { id: '1', apps: ['0:feed'], group: null, ...budget };
+    const limit = { id: '1', apps: ['0:feed'], ...budget };
     expect(closeUntilMidnight(limit, at(iso)).endsAtSteadyMs).toBe(hours * HOUR_MS);
   });
 
   test('is loosened by raising or dropping either measure', () => {
-    expect(allowsMore({ minutes: 20, opens: 5 }, budget)).toBe(false);
-    expect(allowsMore({ minutes: 20, opens: 6 }, budget)).toBe(true);
-    expect(allowsMore({ minutes: null, opens: 1 }, budget)).toBe(true);
+    expect(allowsMore({ timeMs: MINUTE_MS, opens: 5 }, budget)).toBe(false);
+    expect(allowsMore({ timeMs: MINUTE_MS, opens: 6 }, budget)).toBe(true);
+    expect(allowsMore({ timeMs: null, opens: 1 }, budget)).toBe(true);
   });
 });

@@ -61,7 +61,7 @@ const schedules = fc.array(
       endMinute: minuteOfDay,
     })
     .filter(({ startMinute, endMinute }) => startMinute !== endMinute)
-    .map((hours) => ({ ...hours, id: 'any', apps: ['0:feed'], group: null })),
+    .map((hours) => ({ ...hours, id: 'any', apps: ['0:feed'], detachedStartWallMs: null })),
   { minLength: 1, maxLength: 4 },
 );
 const minutesFromChange = fc.oneof(

@@ -59,8 +59,12 @@ export function inForceAt({ restrictions, schedules }: Rules, now: Now): InForce
   };
 }
 
-/** Everything that keeps the target closed. */
-export function restrictionsOn(inForce: InForce, target: Target): Restriction[] {
+/** The strictest of all that keeps the target closed. */
+export function strictestOn(inForce: InForce, target: Target): Restriction | undefined {
+  return minBy(restrictionsOn(inForce, target), ({ kind }) => RESTRICTION_KINDS.indexOf(kind));
+}
+
+function restrictionsOn(inForce: InForce, target: Target): Restriction[] {
   const anyCopy = { packageName: target.packageName, profileId: null };
   const named = inForce.byPackage.get(target.packageName) ?? [];
   return [
@@ -71,10 +75,9 @@ export function restrictionsOn(inForce: InForce, target: Target): Restriction[] 
 
 /** Why the target is closed and when it really opens again. Null if it is open. */
 export function decide(inForce: InForce, target: Target): Verdict | null {
-  const restrictions = restrictionsOn(inForce, target);
-  const strictest = minBy(restrictions, ({ kind }) => RESTRICTION_KINDS.indexOf(kind));
+  const strictest = strictestOn(inForce, target);
   if (!strictest) return null;
-  const lastEndSteadyMs = Math.max(...restrictions.map(({ endsAtSteadyMs }) => endsAtSteadyMs));
+  const lastEndSteadyMs = lastEndOf(restrictionsOn(inForce, target));
   const schedules = inForce.schedules.filter(({ apps }) => names(apps, target));
   return {
     reason: strictest.kind,
@@ -82,12 +85,16 @@ export function decide(inForce: InForce, target: Target): Verdict | null {
   };
 }
 
+export function lastEndOf(restrictions: readonly Restriction[]): number {
+  return Math.max(...restrictions.map(({ endsAtSteadyMs }) => endsAtSteadyMs));
+}
+
 export function isCopyOf(app: AppKey, target: Target): boolean {
   const { packageName, profileId } = refOf(app);
   return packageName === target.packageName && profileId === (target.profileId ?? profileId);
 }
 
-function names(apps: readonly AppKey[], target: Target): boolean {
+export function names(apps: readonly AppKey[], target: Target): boolean {
   return apps.some((app) => isCopyOf(app, target));
 }
 

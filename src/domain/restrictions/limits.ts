@@ -1,38 +1,49 @@
+import type { AppKey } from '../apps/keys';
+import { ok, type Result, refuse } from '../result';
 import { localTime } from '../time/local';
 import { type Now, toSteadyMs } from '../time/now';
-import { MINUTE_MS } from '../time/units';
-import type { Restriction, Subject } from './rules';
+import { HOUR_MS } from '../time/units';
+import type { AppUsage } from '../usage/days';
+import type { Restriction } from './rules';
 
-/** What a day allows. Null leaves that measure free. */
+export const MAX_LIMIT_MS = 23 * HOUR_MS;
+const MAX_OPENS = 999;
+
+/** What a day allows, or what is left of that. Null leaves the measure free. */
 export interface Budget {
-  readonly minutes: number | null;
-  readonly opens: number | null;
-}
-
-/** All of its apps draw on one budget. */
-export interface DailyLimit extends Subject, Budget {
-  readonly id: string;
-}
-
-export interface Use {
-  readonly foregroundMs: number;
-  readonly opens: number;
-}
-
-export interface Remainder {
   readonly timeMs: number | null;
   readonly opens: number | null;
 }
 
-export function remainderOf({ minutes, opens }: Budget, use: Use): Remainder {
+/** All of its apps draw on one budget. */
+export interface DailyLimit extends Budget {
+  readonly id: string;
+  readonly apps: readonly AppKey[];
+}
+
+export function checkOpens(opens: number): Result<number> {
+  if (opens > MAX_OPENS) return refuse(`max ${MAX_OPENS} opens`);
+  return opens < 1 ? refuse('min 1 open') : ok(opens);
+}
+
+export function remainderOf({ timeMs, opens }: Budget, use: AppUsage): Budget {
   return {
-    timeMs: minutes === null ? null : Math.max(0, minutes * MINUTE_MS - use.foregroundMs),
+    timeMs: timeMs === null ? null : Math.max(0, timeMs - use.foregroundMs),
     opens: opens === null ? null : Math.max(0, opens - use.opens),
   };
 }
 
+/** What several budgets on one app leave it. */
+export function tightest(budgets: readonly Budget[]): Budget {
+  const least = (measure: keyof Budget): number | null => {
+    const amounts = budgets.flatMap((budget) => budget[measure] ?? []);
+    return amounts.length > 0 ? Math.min(...amounts) : null;
+  };
+  return { timeMs: least('timeMs'), opens: least('opens') };
+}
+
 /** Time runs out mid-use, but the last allowed open lasts until the user leaves the app. */
-export function isSpent(budget: Budget, use: Use, inUse: boolean): boolean {
+export function isSpent(budget: Budget, use: AppUsage, inUse: boolean): boolean {
   const finishedOpens = inUse ? use.opens - 1 : use.opens;
   const left = remainderOf(budget, { ...use, opens: finishedOpens });
   return left.timeMs === 0 || left.opens === 0;
@@ -47,5 +58,5 @@ export function closeUntilMidnight({ id, apps }: DailyLimit, now: Now): Restrict
 export function allowsMore(next: Budget, previous: Budget): boolean {
   const raises = (measure: keyof Budget): boolean =>
     (next[measure] ?? Infinity) > (previous[measure] ?? Infinity);
-  return raises('minutes') || raises('opens');
+  return raises('timeMs') || raises('opens');
 }

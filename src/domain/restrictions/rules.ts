@@ -1,4 +1,10 @@
 import type { AppKey } from '../apps/keys';
+import { DONE, type Result, refuse } from '../result';
+import { DAY_MS, HOUR_MS } from '../time/units';
+
+export const MAX_FOCUS_MS = 4 * HOUR_MS;
+export const MAX_BLOCK_MS = 7 * DAY_MS;
+export const MAX_DETOX_MS = 90 * DAY_MS;
 
 /** Strictest first. */
 export const RESTRICTION_KINDS = ['detox', 'block', 'focus', 'schedule', 'limit'] as const;
@@ -18,22 +24,28 @@ export interface Restriction {
 }
 
 /** Minutes count from local midnight. An end before the start lies on the next day. */
-export interface WeeklyHours {
-  /** The days on which a window starts. Day 0 is Sunday. */
-  readonly days: readonly number[];
+export interface TimeRange {
   readonly startMinute: number;
   readonly endMinute: number;
 }
 
-/** The apps of a rule that stands from day to day. */
-export interface Subject {
-  readonly apps: readonly AppKey[];
-  /** The group whose edits `apps` follows. */
-  readonly group: string | null;
+/** Equal times could mean all day or not at all. */
+export function checkRange({ startMinute, endMinute }: TimeRange): Result {
+  return startMinute === endMinute ? refuse('start and end must differ') : DONE;
 }
 
-export interface Schedule extends Subject, WeeklyHours {
+export interface WeeklyHours extends TimeRange {
+  /** The days on which a window starts. Day 0 is Sunday. */
+  readonly days: readonly number[];
+}
+
+export const EVERY_DAY: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+
+export interface Schedule extends WeeklyHours {
   readonly id: string;
+  readonly apps: readonly AppKey[];
+  /** Names a window that no longer follows the schedule: it ended early, or finishes on its own. */
+  readonly detachedStartWallMs: number | null;
 }
 
 export interface Rules {

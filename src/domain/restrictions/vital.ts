@@ -25,3 +25,8 @@ export function showsCallOrAlarm(
 ): boolean {
   return shade.some((posted) => posted.packageName === packageName && isLiveCallOrAlarm(posted));
 }
+
+/** Any app may raise Play's sheet for a payment, which is not a visit to the store. */
+export function isPurchaseSheet(packageName: string, className: string | null): boolean {
+  return packageName === 'com.android.vending' && className?.includes('.billing.') === true;
+}

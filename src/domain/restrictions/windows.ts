@@ -2,16 +2,16 @@ import { memoize } from 'es-toolkit/function';
 import type { DateTime, Zone } from 'luxon';
 import { atMinuteOfDay, localTime, weekdayOf } from '../time/local';
 import { DAY_MS, MINUTE_MS } from '../time/units';
-import type { WeeklyHours } from './rules';
+import type { Schedule } from './rules';
 
 /** One stretch of a schedule. Its end is exclusive. */
-export interface Window {
+interface Window {
   readonly startWallMs: number;
   readonly endWallMs: number;
 }
 
-/** The window that is running, or else the next one. Null for hours that name no day. */
-export type WindowFinder = (hours: WeeklyHours) => Window | null;
+/** The window that is running, or else the next one. Null if no day is named. */
+type WindowFinder = (schedule: Schedule) => Window | null;
 
 /** Weekly hours repeat within this many days, even if a change of clocks swallows them once. */
 export const REPEAT_DAYS = 15;
@@ -30,10 +30,11 @@ export function windowsFrom(wallMs: number, zone: Zone): WindowFinder {
       : startMs + minuteOfDay * MINUTE_MS;
   }
 
-  return ({ days, startMinute, endMinute }) => {
+  return ({ days, startMinute, endMinute, detachedStartWallMs }) => {
     for (let day = -1; day <= REPEAT_DAYS; day++) {
       if (!days.includes(weekdayOf(midnight(day)))) continue;
       const startWallMs = instant(day, startMinute);
+      if (startWallMs === detachedStartWallMs) continue;
       const endWallMs = instant(endMinute < startMinute ? day + 1 : day, endMinute);
       if (endWallMs > Math.max(wallMs, startWallMs)) return { startWallMs, endWallMs };
     }

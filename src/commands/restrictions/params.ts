@@ -1,0 +1,58 @@
+import { uniq } from 'es-toolkit/array';
+import { plainPhrase } from '../../domain/plainText';
+import { plural } from '../../domain/plural';
+import { checkOpens } from '../../domain/restrictions/limits';
+import { checkRange, type TimeRange } from '../../domain/restrictions/rules';
+import { formatRange } from '../../domain/restrictions/wording';
+import { formatDays } from '../../domain/time/format';
+import { DAY_GROUPS, parseDays } from '../../domain/time/parseDays';
+import { parseNumberWords } from '../../domain/time/parseNumberWords';
+import { parseTimeRange } from '../../domain/time/parseTime';
+import type { Subject } from '../../store/schema/restrictions';
+import { MISMATCH, type Param, refused, startingWith, value } from '../params/param';
+import { appsOf, type Target } from '../params/targets';
+
+export const timeRange: Param<TimeRange> = {
+  usage: '<time>-<time>',
+  // "from 10 30 pm to 6 30 am"
+  maxWords: 8,
+  read({ ports }, text) {
+    const range = parseTimeRange(text);
+    if (!range) return MISMATCH;
+    const checked = checkRange(range);
+    return checked.ok
+      ? value(range, formatRange(range, ports.clock.formats()))
+      : refused(checked.reason);
+  },
+  complete: (_, text) => startingWith(text, ['22:00-07:00', '09:00-17:00']),
+};
+
+export const weekdays: Param<readonly number[]> = {
+  usage: '<days>',
+  maxWords: 9,
+  read(_, text) {
+    const days = parseDays(text);
+    return days ? value(days, formatDays(days)) : MISMATCH;
+  },
+  complete: (_, text) => startingWith(text, [...DAY_GROUPS.keys()]),
+};
+
+export const opensPerDay: Param<number> = {
+  usage: '<n> opens',
+  maxWords: 3,
+  read(_, text) {
+    const [, count] =
+      /^(\d+) ?(?:opens?|times?|x)$/.exec(parseNumberWords(plainPhrase(text))) ?? [];
+    if (!count) return MISMATCH;
+    const opens = checkOpens(Number(count));
+    return opens.ok ? value(opens.value, plural(opens.value, 'open')) : refused(opens.reason);
+  },
+  complete: (_, text) => startingWith(text, [`${Number.parseInt(text, 10) || 5} opens`]),
+};
+
+export function subjectOf(chosen: readonly Target[]): Subject {
+  return {
+    apps: appsOf(chosen.filter(({ group }) => group === null)),
+    groups: uniq(chosen.flatMap(({ group }) => group ?? [])),
+  };
+}

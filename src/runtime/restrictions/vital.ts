@@ -1,0 +1,26 @@
+import { type AppKey, refOf } from '../../domain/apps/keys';
+import { showsCallOrAlarm, whyVital } from '../../domain/restrictions/vital';
+import { DONE, type Result, refuse } from '../../domain/result';
+import { titleOf } from '../apps/catalog';
+import { hasLauncherIcon, rolesOf } from '../apps/roles';
+import type { Launcher } from '../core/context';
+
+export function isNeverBlocked(launcher: Launcher, packageName: string): boolean {
+  return (
+    whyVital(packageName, rolesOf(launcher)) !== null || !hasLauncherIcon(launcher, packageName)
+  );
+}
+
+export function isRinging({ ports }: Launcher, packageName: string): boolean {
+  return showsCallOrAlarm(packageName, ports.shade.list() ?? []);
+}
+
+/** Refuses a rule that could never work. */
+export function checkBlockable(launcher: Launcher, apps: readonly AppKey[]): Result {
+  for (const app of apps) {
+    const title = titleOf(launcher, app);
+    const why = whyVital(refOf(app).packageName, rolesOf(launcher));
+    if (title && why) return refuse(`${title} is never blocked: ${why}`);
+  }
+  return DONE;
+}
