@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { Budget } from '../../domain/restrictions/limits';
 import { checkRange, RESTRICTION_KINDS } from '../../domain/restrictions/rules';
 import { defineTable, defineValue } from '../definitions';
 import { appKeySchema } from './ids';
@@ -12,23 +13,30 @@ const minuteOfDaySchema = z.int().check(z.gte(0), z.lt(24 * 60));
 const subjectSchema = z.object({ apps: appsSchema, groups: z.readonly(z.array(z.string())) });
 export type Subject = z.infer<typeof subjectSchema>;
 
+export const weeklyHoursShape = {
+  days: z.readonly(z.array(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1))),
+  startMinute: minuteOfDaySchema,
+  endMinute: minuteOfDaySchema,
+};
+
 const scheduleSchema = z
   .object({
     subject: subjectSchema,
-    days: z.readonly(z.array(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1))),
-    startMinute: minuteOfDaySchema,
-    endMinute: minuteOfDaySchema,
+    ...weeklyHoursShape,
     detachedStartWallMs: z.nullable(z.number()),
   })
   .check(z.refine((range) => checkRange(range).ok));
 
-const limitSchema = z
-  .object({
-    subject: subjectSchema,
-    timeMs: z.nullable(z.int().check(z.positive())),
-    opens: z.nullable(z.int().check(z.positive())),
-  })
-  .check(z.refine(({ timeMs, opens }) => timeMs !== null || opens !== null));
+export const budgetShape = {
+  timeMs: z.nullable(z.int().check(z.positive())),
+  opens: z.nullable(z.int().check(z.positive())),
+};
+
+export function hasBudget({ timeMs, opens }: Budget): boolean {
+  return timeMs !== null || opens !== null;
+}
+
+const limitSchema = z.object({ subject: subjectSchema, ...budgetShape }).check(z.refine(hasBudget));
 
 const restrictionSchema = z.object({
   kind: z.enum(RESTRICTION_KINDS),
