@@ -10,6 +10,8 @@ import { Row } from '../kit/Row';
 import { showToast, toastIfRefused } from '../kit/Toasts';
 
 export interface Member {
+  /** Needed only where two labels can be alike. */
+  readonly id?: string;
   readonly label: string;
   readonly detail?: string;
   /** Before the button that removes it. */
@@ -26,15 +28,17 @@ interface Props {
   readonly hint: string;
   readonly members: readonly Member[];
   readonly add?: { readonly label: string; readonly onPress: () => void };
+  /** Stands under the hint, also when the list is empty. */
+  readonly children?: ReactNode;
 }
 
 /** A list of the user's choices, each of which can be removed. */
-export function CollectionPage({ title, hint, members, add }: Props): ReactNode {
+export function CollectionPage({ title, hint, members, add, children }: Props): ReactNode {
   return (
     <ListPage
       title={title}
       data={members}
-      keyExtractor={({ label }) => label}
+      keyExtractor={({ id, label }) => id ?? label}
       renderItem={({ item }) => (
         <Row
           label={item.label}
@@ -51,8 +55,16 @@ export function CollectionPage({ title, hint, members, add }: Props): ReactNode 
           />
         </Row>
       )}
-      ListHeaderComponent={members.length > 0 ? <Note>{hint}</Note> : null}
-      ListEmptyComponent={<EmptyState title={`no ${title}`} hint={hint} />}
+      ListHeaderComponent={
+        <>
+          {members.length > 0 ? (
+            <Note>{hint}</Note>
+          ) : (
+            <EmptyState title={`no ${title}`} hint={hint} />
+          )}
+          {children}
+        </>
+      }
       footer={
         add && (
           <ButtonRow>
