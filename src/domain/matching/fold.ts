@@ -1,3 +1,6 @@
+/** Most keystrokes leave none of these at the prompt, and so nothing to fold. */
+const FOLDABLE = /[^a-z0-9]/;
+const FOLDABLE_BUT_SPACE = /[^a-z0-9 ]/;
 const ASCII = /^[ -~]*$/;
 const ASCII_WORD = /[a-z0-9]+/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
@@ -52,6 +55,7 @@ const HANGUL_FINAL = new RegExp(`[${HANGUL_FINALS}]`, 'g');
 
 /** The text as a reader sees it, whatever its case, spacing and invisible characters. */
 export function tidy(text: string): string {
+  if (!FOLDABLE.test(text)) return text;
   const visible = ASCII.test(text) ? text : text.replace(INVISIBLE, '').normalize('NFC');
   return visible.toLowerCase().replace(SPACES, ' ').trim();
 }
@@ -66,7 +70,7 @@ export function fold(text: string): string {
 
 /** The folded text without its spaces, so that "F-Droid" and "fdroid" are the same. */
 export function compact(text: string): string {
-  return wordsOf(text).join('');
+  return FOLDABLE_BUT_SPACE.test(text) ? wordsOf(text).join('') : text.replaceAll(' ', '');
 }
 
 export function wordsOf(text: string): readonly string[] {

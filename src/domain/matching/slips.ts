@@ -1,6 +1,3 @@
-/** Shorter text is one slip away from too many labels. */
-export const MIN_SLIP_LETTERS = 4;
-
 /** The letter rows of a phone's keyboard. Each row is centred under the one above. */
 const KEYBOARDS = [
   ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'],
@@ -27,10 +24,9 @@ export function neighboursOf(letter: string): string {
 
 /** Whether `typed` would begin `text` but for one neighbouring key, or two letters swapped. */
 export function beginsWithSlip(text: string, typed: string): boolean {
-  if (text.length < typed.length) return false;
+  if (text.length < typed.length || text.startsWith(typed)) return false;
   let at = 0;
-  while (at < typed.length && typed[at] === text[at]) at++;
-  if (at === typed.length) return false;
+  while (typed[at] === text[at]) at++;
 
   if (typed[at] === text[at + 1] && typed[at + 1] === text[at]) {
     return text.startsWith(typed.slice(at + 2), at + 2);

@@ -1,69 +1,85 @@
-import type { PreparedLabel } from './keys';
+import type { Entry } from './entries';
 
 const BLOCK_SIZE = 32;
-/** Letters beyond ASCII share these slots, which costs only a needless look at a label. */
-const LETTER_SLOTS = 128;
+const TOP_BIT = 1 << (BLOCK_SIZE - 1);
 
-interface Block<Owner> {
-  readonly owners: Owner[];
-  /** For each letter, one bit for each owner whose label has it. The first owner is the top bit. */
-  readonly having: Int32Array;
-}
+/** A letter counts by its last five bits, which tell a to z apart. Other scripts share them. */
+const LETTER_BITS = 5;
+const LETTER_MASK = (1 << LETTER_BITS) - 1;
+const PAIR_COUNT = 1 << (2 * LETTER_BITS);
+/** Stands before the first letter, so that a single letter makes a pair too. */
+const START = 0;
 
-/** Finds labels that hold a text's letters in order. It rules out 32 labels at a time. */
-export class SubsequenceIndex<Owner extends { readonly label: PreparedLabel }> {
-  private readonly blocks: Block<Owner>[] = [];
+/** Finds the labels that hold a text's letters in order. It rules out 32 labels at a time. */
+export class SubsequenceIndex<T> {
+  private readonly entries: readonly Entry<T>[];
+  /**
+   * For each block of entries and each pair of letters, a bit for each entry whose label has the
+   * one letter somewhere before the other. A block's first entry is the top bit.
+   */
+  private readonly having: Int32Array;
 
-  constructor(owners: readonly Owner[]) {
-    for (let first = 0; first < owners.length; first += BLOCK_SIZE) {
-      this.blocks.push(blockOf(owners.slice(first, first + BLOCK_SIZE)));
-    }
+  constructor(entries: readonly Entry<T>[]) {
+    this.entries = entries;
+    this.having = new Int32Array(Math.ceil(entries.length / BLOCK_SIZE) * PAIR_COUNT);
+    entries.forEach(({ label }, position) => {
+      this.markPairs(label.text, position);
+      this.markPairs(label.latinText, position);
+    });
   }
 
-  /** The first `limit` owners that match, in the order they were given. */
-  find(text: string, limit: number): Owner[] {
-    const found: Owner[] = [];
-    this.blocks.some(({ owners, having }) => {
-      let candidates = -1;
-      for (let at = 0; at < text.length && candidates !== 0; at++) {
-        candidates &= having[text.charCodeAt(at) % LETTER_SLOTS] ?? 0;
-      }
-      while (candidates !== 0 && found.length < limit) {
-        const place = Math.clz32(candidates);
-        candidates ^= bitAt(place);
-        const owner = owners[place];
-        if (owner && (holds(owner.label.text, text) || holds(owner.label.latinText, text))) {
-          found.push(owner);
+  /** The first `limit` entries that match, in their order. */
+  find(text: string, limit: number): Entry<T>[] {
+    const { entries, having } = this;
+    const found: Entry<T>[] = [];
+    // Three of the text's pairs leave few labels to be read.
+    const last = text.length - 1;
+    const closing = pairAt(text, last);
+    const opening = last > 1 ? pairAt(text, 1) : closing;
+    const middle = last > 2 ? pairAt(text, (last + 1) >> 1) : closing;
+
+    for (let first = 0, row = 0; first < entries.length; first += BLOCK_SIZE, row += PAIR_COUNT) {
+      let candidates =
+        (having[row + opening] ?? 0) & (having[row + middle] ?? 0) & (having[row + closing] ?? 0);
+      while (candidates !== 0) {
+        const offset = Math.clz32(candidates);
+        candidates ^= TOP_BIT >>> offset;
+        const entry = entries[first + offset];
+        if (entry && (holds(entry.label.text, text) || holds(entry.label.latinText, text))) {
+          if (found.push(entry) >= limit) return found;
         }
       }
-      return found.length >= limit;
-    });
+    }
     return found;
+  }
+
+  private markPairs(spelling: string, position: number): void {
+    const { having } = this;
+    const row = Math.floor(position / BLOCK_SIZE) * PAIR_COUNT;
+    const bit = TOP_BIT >>> (position % BLOCK_SIZE);
+    const seen = [START];
+    for (let at = 0; at < spelling.length; at++) {
+      const letter = spelling.charCodeAt(at) & LETTER_MASK;
+      seen.forEach((earlier) => {
+        const cell = row + ((earlier << LETTER_BITS) | letter);
+        having[cell] = (having[cell] ?? 0) | bit;
+      });
+      if (!seen.includes(letter)) seen.push(letter);
+    }
   }
 }
 
-function blockOf<Owner extends { readonly label: PreparedLabel }>(owners: Owner[]): Block<Owner> {
-  const having = new Int32Array(LETTER_SLOTS);
-  owners.forEach(({ label }, place) => {
-    const letters = label.text + label.latinText;
-    const bit = bitAt(place);
-    for (let at = 0; at < letters.length; at++) {
-      const slot = letters.charCodeAt(at) % LETTER_SLOTS;
-      having[slot] = (having[slot] ?? 0) | bit;
-    }
-  });
-  return { owners, having };
+/** The letter at `at`, after the one before it. */
+function pairAt(text: string, at: number): number {
+  const earlier = at > 0 ? text.charCodeAt(at - 1) & LETTER_MASK : START;
+  return (earlier << LETTER_BITS) | (text.charCodeAt(at) & LETTER_MASK);
 }
 
-function bitAt(place: number): number {
-  return 1 << (BLOCK_SIZE - 1 - place);
-}
-
-function holds(label: string, letters: string): boolean {
-  if (label.length < letters.length) return false;
-  let from = 0;
-  for (let at = 0; at < letters.length; at++) {
-    from = label.indexOf(letters.charAt(at), from) + 1;
+function holds(spelling: string, text: string): boolean {
+  const { length } = text;
+  if (spelling.length < length) return false;
+  for (let at = 0, from = 0; at < length; at++) {
+    from = spelling.indexOf(text.charAt(at), from) + 1;
     if (from === 0) return false;
   }
   return true;
