@@ -106,3 +106,14 @@ test('unreadable contacts are not mistaken for no contact', async () => {
   await user.run('call mum');
   expect(sent(user)).toEqual(['DIAL tel:+12025550108']);
 });
+
+test('msg is no way round a block on the SMS app, and calls still go out', async () => {
+  const user = await start({ pro: true });
+  await user.runAll('block messages 1h', 'msg 555-0142 hi');
+  expect([user.overlay()?.kind, sent(user)]).toEqual(['block', []]);
+  await user.phone.home();
+  await user.run('call 555-0142');
+  await user.phone.advance(3_600_000);
+  await user.run('msg 555-0142 hi');
+  expect(sent(user)).toEqual(['DIAL tel:5550142', 'SENDTO smsto:5550142 hi']);
+});

@@ -6,7 +6,7 @@ import type { Now } from './now';
 import { DAY_GROUPS, DAY_NAMES } from './parseDays';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units';
 
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+export const MONDAY_FIRST: readonly number[] = [1, 2, 3, 4, 5, 6, 0];
 
 function twoUnits(large: number, largeUnit: string, small: number, smallUnit: string): string {
   const head = `${Math.floor(large)}${largeUnit}`;

@@ -7,7 +7,7 @@ const NOON = 12 * 60;
 const TIME =
   /^(\d{1,2})(?:[:.,h ]?([0-5]\d))? ?(?:h|hrs?|o['’]?clock)? ?(?:([ap])\.?(?: ?m\.?)?)?$/;
 
-interface TimeRange {
+export interface TimeRange {
   readonly startMinute: number;
   readonly endMinute: number;
 }
