@@ -1,3 +1,11 @@
-import type { Command } from '../command';
+import { showScreen } from '../../runtime/screen/requests';
+import { type Command, form } from '../command';
 
-export const upgradeCommands: readonly Command[] = [];
+export const upgradeCommands: readonly Command[] = [
+  {
+    name: 'upgrade',
+    summary: 'see, buy or restore Pro',
+    forms: [form([], (launcher) => showScreen(launcher, 'Paywall'))],
+    examples: ['upgrade'],
+  },
+];
