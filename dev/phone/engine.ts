@@ -64,7 +64,9 @@ export class Engine<App = unknown> {
   }
 
   async act<Value>(change: (android: Android) => Value): Promise<Awaited<Value>> {
-    const value = await change(this.android);
+    const changing = change(this.android);
+    this.host.touch();
+    const value = await changing;
     await this.quieten();
     this.host.touch();
     if (this.options.afterSettle) {

@@ -1,6 +1,7 @@
 import type { DevicePort, Intent } from '../../../src/ports/device';
 import type { FilesPort } from '../../../src/ports/files';
 import type { Android } from './android';
+import { PERSONAL_PROFILE_ID } from './profiles';
 import type { Job } from './system';
 
 const EMERGENCY_NUMBERS = ['112', '911', '999'];
@@ -35,7 +36,8 @@ export class Device {
     private readonly state: DeviceState,
   ) {}
 
-  send(intent: Intent): boolean {
+  /** `profileId` is that of the app that the intent is about. */
+  send(intent: Intent, profileId: number = PERSONAL_PROFILE_ID): boolean {
     const { conditions, packages, permissions, screen } = this.android;
     const { action, uri = '', extras } = intent;
     const job = HANDLERS.find(([pattern]) => pattern.test(`${action} ${uri}`))?.[1];
@@ -43,7 +45,7 @@ export class Device {
     if (action === 'android.intent.action.CALL' && !permissions.isGranted('call')) return false;
     this.state.intents.push(intent);
     if (extras?.['android.intent.extra.alarm.SKIP_UI']) screen.coverBriefly();
-    else screen.start(packages.doing(job));
+    else screen.start({ ...packages.doing(job), profileId }, undefined, intent);
     return true;
   }
 

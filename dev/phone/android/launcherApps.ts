@@ -18,7 +18,8 @@ export function appsPort(android: Android): AppsPort {
 
   function sendAbout(app: AppRef, action: string): boolean {
     return (
-      startable(app) !== undefined && device.send({ action, uri: `package:${app.packageName}` })
+      startable(app) !== undefined &&
+      device.send({ action, uri: `package:${app.packageName}` }, app.profileId)
     );
   }
 

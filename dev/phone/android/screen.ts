@@ -1,4 +1,5 @@
 import type { AppRef } from '../../../src/domain/apps/facts';
+import type { Intent } from '../../../src/ports/device';
 import type { ScreenPort } from '../../../src/ports/screen';
 import type { Signal } from '../../../src/ports/signals';
 import type { Android } from './android';
@@ -8,6 +9,8 @@ import { LAUNCHER_PACKAGE, SYSTEM_UI_PACKAGE } from './system';
 
 export interface Task extends AppRef {
   readonly className: string;
+  /** What the launcher sent to start it. */
+  readonly intent?: Intent;
 }
 
 export interface ScreenState {
@@ -45,7 +48,7 @@ export class Screen {
     return this.state.on && isLauncher(this.state.top);
   }
 
-  start({ profileId, packageName }: AppRef, className?: string): void {
+  start({ profileId, packageName }: AppRef, className?: string, intent?: Intent): void {
     const { state } = this;
     const icon = this.android.packages.find({ profileId, packageName })?.activities[0];
     state.beneath = [...state.beneath, state.top].filter(
@@ -55,6 +58,7 @@ export class Screen {
       profileId,
       packageName,
       className: className ?? icon?.className ?? `${packageName}.MainActivity`,
+      intent,
     });
   }
 

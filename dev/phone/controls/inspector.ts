@@ -91,6 +91,10 @@ export class Inspector {
     return this.raw().profiles.all.find((profile) => profile.kind === kind)?.id ?? null;
   }
 
+  label(packageName: string): string | null {
+    return this.engine.android.packages.copies(packageName)[0]?.activities[0]?.label ?? null;
+  }
+
   notifications(): PostedNotification[] {
     return this.engine.android.shade.visible().map(({ notification }) => notification);
   }

@@ -87,3 +87,15 @@ export const SAMPLE_APPS: readonly AppSpec[] = [
     'com.tinder': 'Tinder',
   }),
 ];
+
+export const GERMAN_LABELS: Readonly<Record<string, string>> = {
+  'com.android.settings': 'Einstellungen',
+  'com.google.android.apps.photos': 'Fotos',
+  'com.google.android.apps.translate': 'Übersetzer',
+  'com.google.android.calculator': 'Rechner',
+  'com.google.android.calendar': 'Kalender',
+  'com.google.android.contacts': 'Kontakte',
+  'com.google.android.deskclock': 'Uhr',
+  'com.google.android.dialer': 'Telefon',
+  'com.google.android.GoogleCamera': 'Kamera',
+};
