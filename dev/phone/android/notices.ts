@@ -26,16 +26,14 @@ export class Notices {
       [id, channel, title].includes(which),
     );
     if (!notice) throw new Error(`The shade has no notice "${which}"`);
-    if (buttonLabel === undefined) {
-      this.state.shown.delete(notice.id);
-      this.android.screen.startLauncher({ kind: 'noticeAction', payload: notice.tapPayload });
-      return;
-    }
-    const button = notice.buttons.find(({ label }) => label === buttonLabel);
-    if (!button) throw new Error(`The notice "${which}" has no button "${buttonLabel}"`);
-    const action = { kind: 'noticeAction', payload: button.payload } as const;
-    if (button.opensLauncher) this.android.screen.startLauncher(action);
-    else this.android.signals.emit(action);
+    const onBody = buttonLabel === undefined;
+    const target = onBody
+      ? { payload: notice.tapPayload, opensLauncher: true }
+      : notice.buttons.find(({ label }) => label === buttonLabel);
+    if (!target) throw new Error(`The notice "${which}" has no button "${buttonLabel}"`);
+    if (onBody) this.state.shown.delete(notice.id);
+    this.android.signals.emit({ kind: 'noticeAction', payload: target.payload });
+    if (target.opensLauncher) this.android.screen.startLauncher('notice');
   }
 
   port(): NoticesPort {

@@ -62,10 +62,10 @@ export class Screen {
     });
   }
 
-  /** The intent reaches the launcher between its pause and its resume. */
-  startLauncher(intent?: Signal): void {
+  /** Every Home intent but the user's own carries a token. */
+  startLauncher(token: string | null = null): void {
     this.state.beneath = [];
-    this.switchTo(LAUNCHER, intent);
+    this.switchTo(LAUNCHER, { kind: 'home', token });
   }
 
   home(): void {
@@ -145,7 +145,7 @@ export class Screen {
       comeForward: (token) => {
         const exempt = hasService() || permissions.isGranted('home');
         if (this.showsLauncher() || (exempt && !conditions.refusesBackgroundStarts)) {
-          this.startLauncher({ kind: 'home', token });
+          this.startLauncher(token);
         }
       },
       pressHome: () => attempt(hasService(), () => this.home()),
@@ -173,6 +173,7 @@ export class Screen {
     if (isLauncher(this.state.top)) this.android.signals.emit({ kind: 'launcherPaused' });
   }
 
+  /** The intent reaches the launcher between its pause and its resume. */
   private switchTo(next: Task, intent?: Signal): void {
     const { state } = this;
     const previous = state.top;

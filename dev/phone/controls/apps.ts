@@ -62,13 +62,14 @@ export class AppControls {
         app.shortcuts = [...others, toShortcut(packageName, shortcut, true)];
         android.signals.emit({ kind: 'packages' });
       });
-      android.screen.startLauncher({
+      android.signals.emit({
         kind: 'shortcutRequest',
         requestId,
         profileId: app.profileId,
         packageName,
         label: shortcut.label,
       });
+      android.screen.startLauncher(requestId);
     });
   }
 

@@ -6,7 +6,7 @@ const executablePath =
   process.env.CHROMIUM ||
   (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((folder) =>
+    .flatMap((folder: string) =>
       ['chromium', 'chromium-browser', 'chromium.exe'].map((name) => join(folder, name)),
     )
     .find(existsSync);
