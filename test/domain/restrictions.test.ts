@@ -6,6 +6,7 @@ import {
   isSpent,
   remainderOf,
 } from '../../src/domain/restrictions/limits';
+import { parseBudget } from '../../src/domain/restrictions/parseBudget';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
 
 const zone = IANAZone.create('Europe/Berlin');
@@ -91,6 +92,25 @@ describe('the decision', () => {
 describe('a daily limit', () => {
   const use = (minutes, opens) => ({ foregroundMs: minutes * MINUTE_MS, opens });
   const budget = { timeMs: 30 * MINUTE_MS, opens: 5 };
+
+  test.each([
+    ['30m', { timeMs: 30 * MINUTE_MS }],
+    ['Half an hour a day.', { timeMs: 30 * MINUTE_MS }],
+    ['1 open', { opens: 1 }],
+    ['five times per day', { opens: 5 }],
+    ['30m and 5 opens', budget],
+    ['5x, 30 min', budget],
+    ['1h 30 opens', { timeMs: HOUR_MS, opens: 30 }],
+  ])('is read from "%s"', (text, value) => {
+    expect(parseBudget(text)).toStrictEqual({ ok: true, value });
+  });
+
+  test.each(['', '30', 'opens', '1.5 opens', '-5 opens', '5 opens 6 opens', 'insta 5 opens'])(
+    'is not read from "%s"',
+    (text) => {
+      expect(parseBudget(text)).toBeNull();
+    },
+  );
 
   test('runs out of time mid-use', () => {
     expect(isSpent(budget, use(29.99, 1), true)).toBe(false);

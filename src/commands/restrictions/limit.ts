@@ -1,21 +1,22 @@
 import { intersection } from 'es-toolkit/array';
-import { type Budget, type DailyLimit, MAX_LIMIT_MS } from '../../domain/restrictions/limits';
+import type { Budget, DailyLimit } from '../../domain/restrictions/limits';
 import { formatBudget } from '../../domain/restrictions/wording';
 import type { Launcher } from '../../runtime/core/context';
 import { type Line, print, report } from '../../runtime/prompt/output';
 import { leftNote } from '../../runtime/restrictions/limitNote';
-import { limitsNaming, removeLimits, setLimits } from '../../runtime/restrictions/limits';
+import {
+  limitsNaming,
+  removeLimits,
+  setLimits,
+  splitSubject,
+} from '../../runtime/restrictions/limits';
 import { limitsOf, type Rule, titleOfSubject, visible } from '../../runtime/restrictions/rules';
 import { coverageLines, ruleProblems } from '../../runtime/restrictions/status';
 import { type Command, form } from '../command';
 import { word } from '../params/param';
 import { namesOf, type Target, targets } from '../params/targets';
-import { duration } from '../params/time';
-import { opensPerDay, subjectOf } from './params';
+import { dailyBudget, subjectOf } from './params';
 
-const GATES = { paid: true, needs: 'usage' } as const;
-
-const timePerDay = duration({ maxMs: MAX_LIMIT_MS, usual: ['30m', '1h'] });
 const limited = targets((launcher) => limitsOf(launcher).flatMap(({ subject }) => subject.apps));
 
 function lineFor(launcher: Launcher, limit: DailyLimit & Rule): Line {
@@ -27,7 +28,7 @@ function lineFor(launcher: Launcher, limit: DailyLimit & Rule): Line {
 
 function set(launcher: Launcher, chosen: readonly Target[], budget: Partial<Budget>): void {
   const subject = subjectOf(chosen);
-  setLimits(launcher, subject, budget, (saved) => {
+  setLimits(launcher, splitSubject(subject), budget, (saved) => {
     const lines = limitsNaming(launcher, subject).map((limit) => lineFor(launcher, limit));
     report(launcher, saved, ...lines, ...coverageLines(launcher));
   });
@@ -55,16 +56,7 @@ export const limitCommand: Command = {
   name: 'limit',
   summary: 'allow so much time or so many opens a day',
   forms: [
-    form(
-      [targets(), timePerDay],
-      (launcher, chosen, timeMs) => set(launcher, chosen, { timeMs }),
-      GATES,
-    ),
-    form(
-      [targets(), opensPerDay],
-      (launcher, chosen, opens) => set(launcher, chosen, { opens }),
-      GATES,
-    ),
+    form([targets(), dailyBudget], set, { paid: true, needs: 'usage' }),
     form([limited, word('off')], remove),
     form([], list),
   ],

@@ -1,12 +1,10 @@
 import { uniq } from 'es-toolkit/array';
-import { plainPhrase } from '../../domain/plainText';
-import { plural } from '../../domain/plural';
-import { checkOpens } from '../../domain/restrictions/limits';
+import type { Budget } from '../../domain/restrictions/limits';
+import { parseBudget } from '../../domain/restrictions/parseBudget';
 import { checkRange, type TimeRange } from '../../domain/restrictions/rules';
-import { formatRange } from '../../domain/restrictions/wording';
+import { formatBudget, formatRange } from '../../domain/restrictions/wording';
 import { formatDays } from '../../domain/time/format';
 import { DAY_GROUPS, parseDays } from '../../domain/time/parseDays';
-import { parseNumberWords } from '../../domain/time/parseNumberWords';
 import { parseTimeRange } from '../../domain/time/parseTime';
 import type { Subject } from '../../store/schema/restrictions';
 import { MISMATCH, type Param, refused, startingWith, value } from '../params/param';
@@ -37,17 +35,17 @@ export const weekdays: Param<readonly number[]> = {
   complete: (_, text) => startingWith(text, [...DAY_GROUPS.keys()]),
 };
 
-export const opensPerDay: Param<number> = {
-  usage: '<n> opens',
-  maxWords: 3,
+export const dailyBudget: Param<Partial<Budget>> = {
+  usage: '<duration>|<n> opens',
+  // "1 hour 30 minutes and 5 opens a day"
+  maxWords: 9,
   read(_, text) {
-    const [, count] =
-      /^(\d+) ?(?:opens?|times?|x)$/.exec(parseNumberWords(plainPhrase(text))) ?? [];
-    if (!count) return MISMATCH;
-    const opens = checkOpens(Number(count));
-    return opens.ok ? value(opens.value, plural(opens.value, 'open')) : refused(opens.reason);
+    const budget = parseBudget(text);
+    if (!budget) return MISMATCH;
+    return budget.ok ? value(budget.value, formatBudget(budget.value)) : refused(budget.reason);
   },
-  complete: (_, text) => startingWith(text, [`${Number.parseInt(text, 10) || 5} opens`]),
+  complete: (_, text) =>
+    startingWith(text, ['30m', '1h', `${Number.parseInt(text, 10) || 5} opens`]),
 };
 
 export function subjectOf(chosen: readonly Target[]): Subject {

@@ -1,13 +1,8 @@
 import type { AppKey } from '../apps/keys';
-import { ok, type Result, refuse } from '../result';
 import { localTime } from '../time/local';
 import { type Now, toSteadyMs } from '../time/now';
-import { HOUR_MS } from '../time/units';
 import type { AppUsage } from '../usage/days';
 import type { Restriction } from './rules';
-
-export const MAX_LIMIT_MS = 23 * HOUR_MS;
-const MAX_OPENS = 999;
 
 /** What a day allows, or what is left of that. Null leaves the measure free. */
 export interface Budget {
@@ -19,11 +14,6 @@ export interface Budget {
 export interface DailyLimit extends Budget {
   readonly id: string;
   readonly apps: readonly AppKey[];
-}
-
-export function checkOpens(opens: number): Result<number> {
-  if (opens > MAX_OPENS) return refuse(`max ${MAX_OPENS} opens`);
-  return opens < 1 ? refuse('min 1 open') : ok(opens);
 }
 
 export function remainderOf({ timeMs, opens }: Budget, use: AppUsage): Budget {

@@ -13,10 +13,10 @@ export const WAYS_OUT: Readonly<Record<RestrictionKind, string>> = {
   limit: '"limit" changes it',
 };
 
-/** "1h 30m left". A detox counts in days, "30 days left", until its last one. */
+/** "1h 30m". A detox counts in days, "30 days", until its last one. */
 export function formatWait(kind: RestrictionKind, leftMs: number): string {
   const inDays = kind === 'detox' && leftMs >= DAY_MS;
-  return `${inDays ? plural(Math.ceil(leftMs / DAY_MS), 'day') : formatTimeLeft(leftMs)} left`;
+  return inDays ? plural(Math.ceil(leftMs / DAY_MS), 'day') : formatTimeLeft(leftMs);
 }
 
 /** "22:00-07:00". */
@@ -30,7 +30,7 @@ export function formatHours(hours: WeeklyHours, formats: Formats): string {
 }
 
 /** "30m", "5 opens" or "30m and 5 opens". */
-export function formatBudget({ timeMs, opens }: Budget): string {
+export function formatBudget({ timeMs = null, opens = null }: Partial<Budget>): string {
   return [
     ...(timeMs === null ? [] : [formatTimeLeft(timeMs)]),
     ...(opens === null ? [] : [plural(opens, 'open')]),

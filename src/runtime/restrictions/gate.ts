@@ -36,7 +36,7 @@ export function blockNote(launcher: Launcher, app: AppKey): string | null {
 
 export function waitOf(launcher: Launcher, { reason, opensAtSteadyMs }: Verdict): string {
   if (opensAtSteadyMs === null) return 'at all hours';
-  return formatWait(reason, opensAtSteadyMs - launcher.now().steadyMs);
+  return `${formatWait(reason, opensAtSteadyMs - launcher.now().steadyMs)} left`;
 }
 
 /** A deadline as the clock will show it: "18:00" or "tomorrow 07:00". */

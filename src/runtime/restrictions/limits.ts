@@ -12,20 +12,21 @@ import { deleteRestrictions, releaseApps } from './records';
 import { appsOfSubject, limitsOf, nextId, type Rule, setSubject, titleOfSubject } from './rules';
 import { checkBlockable } from './vital';
 
-/**
- * Gives each app a limit of its own, and each group one to share. A measure that `budget` leaves
- * out stays as it was.
- */
+/** Each app gets a limit of its own, and each group one to share. */
+export function splitSubject({ apps, groups }: Subject): Subject[] {
+  return [
+    ...groups.map((group) => ({ apps: [], groups: [group] })),
+    ...apps.map((app) => ({ apps: [app], groups: [] })),
+  ];
+}
+
+/** Sets one limit for each subject. A measure that `budget` leaves out stays as it was. */
 export function setLimits(
   launcher: Launcher,
-  chosen: Subject,
+  subjects: readonly Subject[],
   budget: Partial<Budget>,
   onSaved: OnSaved,
 ): void {
-  const subjects: Subject[] = [
-    ...chosen.groups.map((group) => ({ apps: [], groups: [group] })),
-    ...chosen.apps.map((app) => ({ apps: [app], groups: [] })),
-  ];
   const refusal = subjects.map((one) => checkLimitable(launcher, one)).find(({ ok }) => !ok);
   if (refusal) return onSaved(refusal);
 
@@ -42,7 +43,7 @@ export function setLimits(
       if (reopens) reopen(launcher, id);
     }
   };
-  const title = `raise the limit on ${titleOfSubject(launcher, chosen)}`;
+  const title = `raise the limit on ${titleOfSubject(launcher, ...subjects)}`;
   const freesAnApp = edits.some(({ reopens }) => reopens);
   loosen(launcher, { freesAnApp, title, confirmLabel: 'Raise', change }, onSaved);
 }

@@ -55,10 +55,13 @@ export function appsOfSubject({ store }: Launcher, { apps, groups }: Subject): A
 }
 
 /** "social, YouTube". */
-export function titleOfSubject(launcher: Launcher, { apps, groups }: Subject): string {
-  const shown = groups.filter((name) =>
-    launcher.store.tables.groups.get(name)?.apps.some((app) => mayShow(launcher, app)),
-  );
+export function titleOfSubject(launcher: Launcher, ...subjects: readonly Subject[]): string {
+  const apps = subjects.flatMap((subject) => subject.apps);
+  const shown = subjects
+    .flatMap(({ groups }) => groups)
+    .filter((name) =>
+      launcher.store.tables.groups.get(name)?.apps.some((app) => mayShow(launcher, app)),
+    );
   return [...shown, titlesOf(launcher, apps)].filter(Boolean).join(', ');
 }
 

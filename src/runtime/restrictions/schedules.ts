@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import type { WeeklyHours } from '../../domain/restrictions/rules';
+import { checkRange, type WeeklyHours } from '../../domain/restrictions/rules';
 import type { Result } from '../../domain/result';
 import type { Subject } from '../../store/schema/restrictions';
 import { mayShow } from '../apps/catalog';
@@ -12,13 +12,11 @@ import { releaseApps } from './records';
 import { appsOfSubject, nextId, type Rule, setSubject, titleOfSubject } from './rules';
 import { checkBlockable } from './vital';
 
-/**
- * The hours have passed `checkRange`. Adding a schedule again makes no second one, and resumes a
- * window that was ended early.
- */
+/** Adding a schedule again makes no second one, and resumes a window that was ended early. */
 export function addSchedule(launcher: Launcher, subject: Subject, hours: WeeklyHours): Result {
-  const checked = checkBlockable(launcher, appsOfSubject(launcher, subject));
-  if (!checked.ok) return checked;
+  const checks = [checkRange(hours), checkBlockable(launcher, appsOfSubject(launcher, subject))];
+  const refusal = checks.find(({ ok }) => !ok);
+  if (refusal) return refusal;
 
   const { schedules } = launcher.store.tables;
   const row = { subject, ...hours, detachedStartWallMs: null };

@@ -22,7 +22,7 @@ export function restrictionStatus(launcher: Launcher): Status {
 /** "block 2h left", with the apps as the hint. */
 export function runningLines(launcher: Launcher, kind: RestrictionKind): Line[] {
   const textFor = (endsAtSteadyMs: number): string =>
-    `${kind} ${formatWait(kind, endsAtSteadyMs - launcher.now().steadyMs)}`;
+    `${kind} ${formatWait(kind, endsAtSteadyMs - launcher.now().steadyMs)} left`;
   const running = runningOf(launcher, kind);
   if (kind === 'focus') {
     const longest = maxBy(running, ({ endsAtSteadyMs }) => endsAtSteadyMs);
