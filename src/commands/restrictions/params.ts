@@ -1,11 +1,11 @@
 import { uniq } from 'es-toolkit/array';
 import type { Budget } from '../../domain/restrictions/limits';
 import { parseBudget } from '../../domain/restrictions/parseBudget';
-import { checkRange, type TimeRange } from '../../domain/restrictions/rules';
+import { checkRange } from '../../domain/restrictions/rules';
 import { formatBudget, formatRange } from '../../domain/restrictions/wording';
 import { formatDays } from '../../domain/time/format';
 import { DAY_GROUPS, parseDays } from '../../domain/time/parseDays';
-import { parseTimeRange } from '../../domain/time/parseTime';
+import { parseTimeRange, type TimeRange } from '../../domain/time/parseTime';
 import type { Subject } from '../../store/schema/restrictions';
 import { MISMATCH, type Param, refused, startingWith, value } from '../params/param';
 import { appsOf, type Target } from '../params/targets';

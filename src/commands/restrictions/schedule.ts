@@ -1,6 +1,7 @@
 import { plainPhrase } from '../../domain/plainText';
-import { EVERY_DAY, type TimeRange } from '../../domain/restrictions/rules';
+import { EVERY_DAY } from '../../domain/restrictions/rules';
 import { formatHours } from '../../domain/restrictions/wording';
+import type { TimeRange } from '../../domain/time/parseTime';
 import type { Launcher } from '../../runtime/core/context';
 import { print, report } from '../../runtime/prompt/output';
 import { isRunning } from '../../runtime/restrictions/inForce';

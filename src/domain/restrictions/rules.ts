@@ -1,5 +1,6 @@
 import type { AppKey } from '../apps/keys';
 import { DONE, type Result, refuse } from '../result';
+import type { TimeRange } from '../time/parseTime';
 import { DAY_MS, HOUR_MS } from '../time/units';
 
 export const MAX_FOCUS_MS = 4 * HOUR_MS;
@@ -23,17 +24,12 @@ export interface Restriction {
   readonly ruleId: string | null;
 }
 
-/** Minutes count from local midnight. An end before the start lies on the next day. */
-export interface TimeRange {
-  readonly startMinute: number;
-  readonly endMinute: number;
-}
-
 /** Equal times could mean all day or not at all. */
 export function checkRange({ startMinute, endMinute }: TimeRange): Result {
   return startMinute === endMinute ? refuse('start and end must differ') : DONE;
 }
 
+/** An end before the start lies on the next day. */
 export interface WeeklyHours extends TimeRange {
   /** The days on which a window starts. Day 0 is Sunday. */
   readonly days: readonly number[];

@@ -1,9 +1,10 @@
 import { plural } from '../plural';
 import { formatDays, formatTime, formatTimeLeft } from '../time/format';
 import type { Formats } from '../time/formats';
+import type { TimeRange } from '../time/parseTime';
 import { DAY_MS } from '../time/units';
 import type { Budget } from './limits';
-import type { RestrictionKind, TimeRange, WeeklyHours } from './rules';
+import type { RestrictionKind, WeeklyHours } from './rules';
 
 export const WAYS_OUT: Readonly<Record<RestrictionKind, string>> = {
   detox: 'a detox runs to its end',
