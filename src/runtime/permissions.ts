@@ -57,6 +57,8 @@ export const PERMISSIONS: Readonly<Record<PermissionName, Permission>> = {
   },
 };
 
+export const PERMISSION_NAMES = Object.keys(PERMISSIONS) as readonly PermissionName[];
+
 /** Never cached: Android does not announce most changes. */
 export function permissionState({ ports }: Launcher, name: PermissionName): PermissionState {
   const isService = name === 'listener' || name === 'accessibility';

@@ -10,6 +10,7 @@ import {
   type Step,
 } from './core/context';
 import { contain } from './core/faults';
+import { reconcileImport } from './data/import';
 import { reconcileDigest } from './digest/reconcile';
 import { reconcileEntitlement } from './entitlement/reconcile';
 import { reconcileRestrictions } from './restrictions/reconcile';
@@ -27,6 +28,7 @@ const STEPS: readonly (readonly [name: string, step: Step])[] = [
   ['sessions', reconcileSessions],
   ['digest', reconcileDigest],
   ['shortcuts', reconcileShortcutRequests],
+  ['import', reconcileImport],
   ['screen time', reconcileUsage],
   ['Pro', reconcileEntitlement],
   ['clock', reconcileClock],

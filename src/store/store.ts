@@ -9,7 +9,7 @@ import { migrate } from './migrations';
 import { tableOnDisk } from './onDisk';
 import { type StoredRecord, setAside } from './records';
 import { TABLES, type Tables, VALUES, type Values } from './schema/schema';
-import { changedRecords, type RecordIds, writeThrough } from './writeThrough';
+import { changedRecords, everyRecord, type RecordIds, writeThrough } from './writeThrough';
 
 export interface Store {
   readonly tables: Tables;
@@ -28,6 +28,8 @@ export interface Store {
    * Only for tables held in memory, and values.
    */
   record(change: () => void): void;
+  /** A commit that starts from nothing, and leaves no trace in the file of what was there. */
+  erase(refill: () => void): Result;
 }
 
 interface StoreListener {
@@ -92,6 +94,23 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
     listener.onChange();
   }
 
+  function erase(refill: () => void): Result {
+    const erased = commit((database) => {
+      database.execSync('DELETE FROM records; DELETE FROM damaged_records; DELETE FROM held');
+      tiny.delTables().delValues();
+      snapshots.clear();
+      refill();
+      writeThrough(tiny, database, everyRecord(tiny));
+    });
+    try {
+      // Deleting has zeroed the rows. This also rewrites the pages that they were moved out of.
+      if (erased.ok) database?.execSync('VACUUM');
+    } catch (error) {
+      listener.onWriteError(error);
+    }
+    return erased;
+  }
+
   return {
     tables: mapValues(TABLES, (table: TableDefinition, name) =>
       table.onDisk
@@ -106,6 +125,7 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
     damagedCount: damaged.length,
     commit,
     record,
+    erase,
   };
 }
 

@@ -20,6 +20,11 @@ export function changedRecords(tiny: TinyStore, earlier: RecordIds): RecordIds {
   return changed;
 }
 
+export function everyRecord(tiny: TinyStore): RecordIds {
+  const rows = tiny.getTableIds().map((table) => [table, new Set(tiny.getRowIds(table))] as const);
+  return new Map([...rows, [VALUES_COLLECTION, new Set(tiny.getValueIds())]]);
+}
+
 /** Copies these records from TinyBase to SQLite as they now stand. */
 export function writeThrough(tiny: TinyStore, database: Database, records: RecordIds): void {
   for (const [collection, ids] of records) {

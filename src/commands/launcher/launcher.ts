@@ -1,8 +1,12 @@
 import { uniq } from 'es-toolkit/array';
-import type { PermissionName } from '../../ports/permissions';
 import type { Launcher } from '../../runtime/core/context';
 import { faultsOf } from '../../runtime/core/faults';
-import { askPermission, PERMISSIONS, permissionState } from '../../runtime/permissions';
+import {
+  askPermission,
+  PERMISSION_NAMES,
+  PERMISSIONS,
+  permissionState,
+} from '../../runtime/permissions';
 import { clearOutput, type Line, print, report } from '../../runtime/prompt/output';
 import { showScreen } from '../../runtime/screen/requests';
 import { changeSetting, settingOf } from '../../runtime/settings';
@@ -13,15 +17,15 @@ import { freeText, word } from '../params/param';
 
 function printStatus(launcher: Launcher): void {
   const { running, problems } = statusOf(launcher);
-  const denied = (Object.keys(PERMISSIONS) as PermissionName[])
-    .filter((name) => permissionState(launcher, name) === 'denied')
-    .map(
-      (name): Line => ({
-        text: `${PERMISSIONS[name].title}: off`,
-        hint: PERMISSIONS[name].without,
-        onTap: () => askPermission(launcher, name),
-      }),
-    );
+  const denied = PERMISSION_NAMES.filter(
+    (name) => permissionState(launcher, name) === 'denied',
+  ).map(
+    (name): Line => ({
+      text: `${PERMISSIONS[name].title}: off`,
+      hint: PERMISSIONS[name].without,
+      onTap: () => askPermission(launcher, name),
+    }),
+  );
   const faults = uniq(faultsOf(launcher).map(({ where }) => `fault in ${where}`));
   print(
     launcher,

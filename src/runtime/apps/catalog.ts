@@ -12,6 +12,7 @@ import { fold } from '../../domain/matching/fold';
 import type { Launcher } from '../core/context';
 import { contain, recordFault } from '../core/faults';
 import { derived, memory } from '../core/memory';
+import { rolesOf } from './roles';
 
 interface Installed {
   profiles: readonly Profile[];
@@ -111,7 +112,12 @@ export async function readListings(launcher: Launcher): Promise<void> {
   const request = ++state.latestRequest;
   const readOne = async ({ id }: Profile): Promise<void> => {
     try {
-      const listing = await launcher.ports.apps.list(id);
+      const { activities, shortcuts } = await launcher.ports.apps.list(id);
+      const { self } = rolesOf(launcher);
+      const listing = {
+        activities: activities.filter((icon) => icon.packageName !== self),
+        shortcuts,
+      };
       const isOvertaken = request !== state.latestRequest && state.listings.has(id);
       if (isOvertaken || isEqual(listing, state.listings.get(id))) return;
       state.listings = new Map(state.listings).set(id, listing);

@@ -21,6 +21,11 @@ export function countLaunch(launcher: Launcher, app: AppKey, outcome: Outcome): 
     launchDays.set(today, { ...day, [outcome]: counts });
     for (const date of launchDays.ids()) if (date < oldest || date > today) launchDays.delete(date);
   });
+  forgetLaunchCounts(launcher);
+}
+
+/** Makes the next ranking read them again. */
+export function forgetLaunchCounts(launcher: Launcher): void {
   writes(launcher).count += 1;
 }
 

@@ -13,7 +13,7 @@ export const MAX_PINS = 8;
 const pinned = derived(
   (launcher) => [launcher.store.tables.pins.all(), allEntries(launcher)],
   (_, launcher) => {
-    const all = uniq(orderedIds(launcher).flatMap((id) => entryById(launcher, id) ?? []));
+    const all = uniq(pinnedIds(launcher).flatMap((id) => entryById(launcher, id) ?? []));
     // Its place may have been given away while private space was locked: a private pin then waits.
     const isPrivate = (entry: Entry): boolean => entry.profileKind === 'private';
     const placed = [...all.filter((entry) => !isPrivate(entry)), ...all.filter(isPrivate)];
@@ -34,7 +34,7 @@ export function pin(launcher: Launcher, entries: readonly Entry[]): Result {
   const added = uniq(entries.filter((entry) => !isPinned(launcher, entry)).map(({ id }) => id));
   if (added.length === 0) return refuse('already pinned');
   if (pinsOf(launcher).length + added.length > MAX_PINS) return refuse(`max ${MAX_PINS} pins`);
-  return saveOrder(launcher, [...orderedIds(launcher), ...added]);
+  return saveOrder(launcher, [...pinnedIds(launcher), ...added]);
 }
 
 export function unpin(launcher: Launcher, entries: readonly Entry[]): Result {
@@ -48,7 +48,7 @@ export function unpin(launcher: Launcher, entries: readonly Entry[]): Result {
 export function movePin(launcher: Launcher, entry: Entry, by: -1 | 1): Result {
   const shown = pinsOf(launcher);
   const neighbour = shown[shown.findIndex(({ id }) => id === entry.id) + by];
-  const ids = orderedIds(launcher);
+  const ids = pinnedIds(launcher);
   const [first, second] = [entry, neighbour].map((target) =>
     ids.find((id) => target && entryById(launcher, id)?.id === target.id),
   );
@@ -63,7 +63,8 @@ export function movePin(launcher: Launcher, entry: Entry, by: -1 | 1): Result {
   );
 }
 
-function orderedIds(launcher: Launcher): EntryId[] {
+/** Every stored pin in order, whether or not it may be shown. */
+export function pinnedIds(launcher: Launcher): EntryId[] {
   return [...launcher.store.tables.pins.all()]
     .sort(([, a], [, b]) => a.order - b.order)
     .map(([id]) => id);

@@ -100,6 +100,11 @@ export function clearOutput(launcher: Launcher): void {
   launcher.changed();
 }
 
+export function forgetExchanges(launcher: Launcher): void {
+  transcript(launcher).history = [];
+  clearOutput(launcher);
+}
+
 /** Forgets every exchange that involved a private app, or spelt out one of these names. */
 export function forgetPrivateExchanges(launcher: Launcher, names: readonly string[]): void {
   const state = transcript(launcher);

@@ -4,9 +4,9 @@ import { isPauseLength } from '../../domain/sessions/lengths';
 import { defineTable, defineValue } from '../definitions';
 import { appKeySchema, countSchema, dateKeySchema, entryIdSchema } from './ids';
 
-const nameSchema = z.string().check(z.refine(isName));
+export const nameSchema = z.string().check(z.refine(isName));
 
-const choicesSchema = z.object({
+export const choicesSchema = z.object({
   hidden: z.boolean(),
   pauseSeconds: z.int().check(z.refine((seconds) => seconds === 0 || isPauseLength(seconds))),
   /** Null until the user says: essentials are then allowed, and other apps are not. */

@@ -6,6 +6,7 @@ import { installationValues } from './installation';
 import { restrictionTables, restrictionValues } from './restrictions';
 import { sessionTables } from './sessions';
 import { settingValues } from './settings';
+import { transferValues } from './transfer';
 import { usageTables, usageValues } from './usage';
 
 // These names and shapes are on users' phones. Changing one takes a step in migrations.ts.
@@ -26,6 +27,7 @@ export const VALUES = {
   ...digestValues,
   ...restrictionValues,
   ...entitlementValues,
+  ...transferValues,
 };
 
 type TableOf<Definition> =
