@@ -136,3 +136,14 @@ test('opens from outside the launcher rank apps, for seven days', async () => {
   await user.phone.advance(DAY_MS);
   expect(user.rows('cal')[0]).toBe('Calendar');
 });
+
+test('stats say what is left of a daily limit, and in a group whose it is', async () => {
+  const user = await start({ granted, pro: true });
+  await user.runAll('limit insta 30m', 'group social insta, reddit');
+  await spend(user, INSTAGRAM, 12);
+  expect(await user.run('stats insta')).toContain('18m left today');
+  await user.run('stats social');
+  expect(outputLines(user.launcher)).toContainEqual(
+    expect.objectContaining({ text: '18m left today', hint: 'Instagram' }),
+  );
+});

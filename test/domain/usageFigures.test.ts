@@ -67,7 +67,7 @@ test.each([
   [90, 7, '30 min less than the prior week (1 h 30 min)'],
   [44.9, 7, '16 min more than the prior week (44 min)'],
   [60.5, 7, 'same as the prior week'],
-  [20, 3, 'prior week: 20 min (3 of 7 days recorded)'],
+  [20, 3, 'prior week 20 min in 3 days'],
   [0, 0, 'no prior week to compare'],
 ])('an hour against %d minutes in %d days is "%s"', (minutes, daysRecorded, text) => {
   const week = { totalMs: HOUR_MS, daysRecorded: 7 };

@@ -37,7 +37,7 @@ export function inColumns(rows: readonly UsageRow[]): string[] {
 
 export function formatWeekTotal({ totalMs, daysRecorded }: WeekTotal): string {
   const total = formatScreenTime(totalMs);
-  return daysRecorded < DAYS_IN_WEEK ? `${total} (${daysRecorded} of 7 days recorded)` : total;
+  return daysRecorded < DAYS_IN_WEEK ? `${total} in ${plural(daysRecorded, 'day')}` : total;
 }
 
 /** A week with days missing would always look like an improvement, so it gets no verdict. */
@@ -45,7 +45,7 @@ export function formatAgainstPrior({ week, prior }: WeekComparison): string {
   if (prior.daysRecorded === 0) return 'no prior week to compare';
   const priorTotal = formatWeekTotal(prior);
   if (Math.min(week.daysRecorded, prior.daysRecorded) < DAYS_IN_WEEK)
-    return `prior week: ${priorTotal}`;
+    return `prior week ${priorTotal}`;
   // The change is that between the two figures as shown.
   const minutes = wholeMinutes(week.totalMs) - wholeMinutes(prior.totalMs);
   if (minutes === 0) return 'same as the prior week';

@@ -83,22 +83,27 @@ export function showApps(
   });
 }
 
-/** This week day by day, then what the latest Sunday's summary said. */
+/** This week day by day, and what the latest Sunday's summary said. */
 export function showWeek(launcher: Launcher): Promise<void> {
   return printFresh(launcher, (days) => {
-    const now = launcher.now();
-    const today = localTime(now.wallMs, now.zone);
+    const { wallMs, zone } = launcher.now();
+    const today = localTime(wallMs, zone);
     const dates = daysUpTo(today, today.weekday);
-    const totalMs = sumBy(dates, (date) => days[dateKeyOf(date)]?.totalMs ?? 0);
-    const sunday = lastSummaryTime(now.wallMs, now.zone);
+    const bars = chart(days, dates, (day) => day.totalMs);
+
+    const sunday = lastSummaryTime(wallMs, zone);
     const comparison = compareWeeks(days, sunday);
-    const time = formatTime(SUMMARY_MINUTE_OF_DAY, launcher.ports.clock.formats());
-    const which = sunday.hasSame(today, 'day') ? 'this' : 'last';
-    const summary = [`${which} week to sun ${time}`, formatWeekTotal(comparison.week)];
+    const total = formatWeekTotal(comparison.week);
+    const hint = `up to sunday ${formatTime(SUMMARY_MINUTE_OF_DAY, launcher.ports.clock.formats())}`;
+    if (sunday.hasSame(today, 'day')) {
+      return [{ text: `this week ${total}`, hint }, formatAgainstPrior(comparison), ...bars];
+    }
+
+    const soFarMs = sumBy(dates, (date) => days[dateKeyOf(date)]?.totalMs ?? 0);
     return [
-      `this week so far ${formatScreenTime(totalMs)}`,
-      ...chart(days, dates, (day) => day.totalMs),
-      ...(comparison.week.daysRecorded > 0 ? summary : []),
+      `this week so far ${formatScreenTime(soFarMs)}`,
+      ...bars,
+      ...(comparison.week.daysRecorded > 0 ? [{ text: `last week ${total}`, hint }] : []),
       formatAgainstPrior(comparison),
     ];
   });

@@ -20,7 +20,13 @@ export function WeeklySummaryRow(): ReactNode {
         value={isOn}
         onChange={(value) => toastIfRefused(changeSetting(launcher, 'weeklySummaryEnabled', value))}
       />
-      {problem ? <Row label={problem.text} detail={problem.hint} onPress={problem.onTap} /> : null}
+      {problem ? (
+        <Row
+          label={problem.text}
+          detail={`${problem.hint ?? 'needed'} for the summary`}
+          onPress={problem.onTap}
+        />
+      ) : null}
     </>
   );
 }
