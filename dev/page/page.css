@@ -25,6 +25,7 @@
 }
 
 body {
+  min-height: 100dvh;
   margin: 0;
   background: var(--ground);
 }

@@ -74,7 +74,27 @@ export class Engine<App = unknown> {
       do await this.options.afterSettle();
       while (await this.quieten());
     }
+    this.android.screen.announceFocus();
     return value;
+  }
+
+  async passTime(durationMs: number): Promise<void> {
+    if (!Number.isFinite(durationMs) || durationMs < 0) {
+      throw new Error(`Cannot advance by ${durationMs}`);
+    }
+    const { android } = this;
+    const untilMs = android.clock.trueMs() + durationMs;
+    for (;;) {
+      await this.quieten();
+      if (!android.process) {
+        // Given any time at all, Android restarts a process whose services it had bound.
+        android.permissions.bindServices();
+        await this.quieten();
+      }
+      const ringsAtMs = android.alarm.ringsAtMs();
+      android.clock.passUntil(Math.min(ringsAtMs, untilMs));
+      if (ringsAtMs > untilMs || android !== this.android) return;
+    }
   }
 
   /** Lets the launcher work until only the outside world could move it. True if it was woken. */

@@ -126,17 +126,7 @@ export class SimulatedPhone<App> {
 
   /** Time passes, and alarms ring in order. */
   advance(durationMs: number): Promise<void> {
-    return this.engine.act(async ({ alarm, clock }) => {
-      if (!(durationMs >= 0 && durationMs < Infinity))
-        throw new Error(`Cannot advance by ${durationMs}`);
-      await this.engine.quieten();
-      const untilMs = clock.trueMs() + durationMs;
-      while (alarm.ringsAtMs() <= untilMs) {
-        clock.passUntil(alarm.ringsAtMs());
-        await this.engine.quieten();
-      }
-      clock.passUntil(untilMs);
-    });
+    return this.engine.act(() => this.engine.passTime(durationMs));
   }
 
   setClock(iso: string): Promise<void> {

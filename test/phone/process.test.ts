@@ -102,3 +102,42 @@ test('an app that keeps waking itself fails the control', async () => {
     'keeps waking itself',
   );
 });
+
+test('a kill during the wake for an alarm is repaired by the retry', async () => {
+  const { phone, takeKinds } = await probedPhone({ granted: ['alarms'] });
+  setAlarmIn(phone.app, MINUTE_MS);
+  phone.faults.killAtCall(1);
+  await phone.advance(6 * MINUTE_MS - 1);
+  expect(phone.app).toBeNull();
+  await phone.advance(1);
+  expect(takeKinds()).toContain('alarm');
+});
+
+test('a connected service brings a killed process back once time passes', async () => {
+  const { phone, takeKinds } = await probedPhone({ granted: ['listener'] });
+  await phone.kill();
+  await phone.advance(1);
+  expect(takeKinds()).toEqual(['service', 'launcherResumed']);
+});
+
+test('unlocking raises a window only for an app that started while the screen was off', async () => {
+  const { phone, takeKinds } = await probedPhone({ granted: ['accessibility'] });
+  await phone.screenOff();
+  await phone.open('com.whatsapp');
+  await phone.unlock();
+  expect(takeKinds()).toContain('window');
+  await phone.screenOff();
+  await phone.unlock();
+  expect(takeKinds()).not.toContain('window');
+});
+
+test('a damaged database file cannot be queried, and keeps its bytes', async () => {
+  const { phone } = await probedPhone();
+  const damaged = new Uint8Array(4096).fill(7);
+  phone.faults.replaceDatabase(damaged);
+  await phone.home();
+  const query = () => phone.app.openDatabase().getAllSync('SELECT * FROM sqlite_master', []);
+  expect(query).toThrow('not a database');
+  expect([...phone.inspect.databaseBytes()]).toEqual([...damaged]);
+  expect(query).toThrow('not a database');
+});

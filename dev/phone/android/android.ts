@@ -74,10 +74,7 @@ export class Android {
       .take()
       .filter((signal) => signal.kind !== 'service' || !permissions.isConnected(signal.service));
     this.process = new Process();
-    for (const service of ['listener', 'accessibility'] as const) {
-      if (permissions.isConnected(service))
-        signals.emit({ kind: 'service', service, connected: true });
-    }
+    permissions.bindServices();
     for (const signal of waiting) signals.emit(signal);
     if (screen.showsLauncher() && !waiting.some(({ kind }) => kind === 'launcherResumed')) {
       signals.emit({ kind: 'launcherResumed' });

@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import type { ClockPort } from '../../../src/ports/clock';
 import type { Android } from './android';
-import type { Process } from './process';
+import { listen, type Process } from './process';
 import { zoneOffsetMinutes } from './zoneOffsets';
 
 export interface ClockState {
@@ -18,7 +18,7 @@ export interface ClockState {
 }
 
 /** A time without an offset is read in the zone. */
-export function parseTime(iso: string, zone: string): number {
+function parseTime(iso: string, zone: string): number {
   const time = DateTime.fromISO(iso, { zone });
   if (!time.isValid) throw new Error(`Cannot read "${iso}" in ${zone}: ${time.invalidReason}`);
   return time.toMillis();
@@ -81,10 +81,7 @@ export class Clock {
         return { uses24HourClock, decimalSeparator };
       },
       setAlarm: (atElapsedMs) => android.alarm.set(state.bootedAtMs + atElapsedMs),
-      onMinute: (listener) => {
-        process.minuteListeners.add(listener);
-        return () => void process.minuteListeners.delete(listener);
-      },
+      onMinute: (listener) => listen(process.minuteListeners, listener),
       delay: (durationMs) => android.host.delay(durationMs),
     };
   }

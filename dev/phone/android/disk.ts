@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit/util';
 import type { Database as Sqlite, SqlJsStatic, Statement } from 'sql.js';
 import type { Database, SqlValue } from '../../../src/ports/database';
 import type { Conditions } from './conditions';
@@ -10,6 +11,7 @@ export class Disk {
   /** Counts down with each write; the one that reaches zero fails. */
   writesUntilFailure = Infinity;
   private sqlite: Sqlite;
+  private loaded: Uint8Array | null = null;
   private inTransaction = false;
   private readonly statements = new Map<string, Statement>();
   private readonly connectionSettings = new Set<string>();
@@ -22,6 +24,8 @@ export class Disk {
   }
 
   bytes(): Uint8Array {
+    // sql.js cannot export a file that it cannot open, but nor can it have changed it.
+    if (this.loaded && !this.opens()) return this.loaded;
     // sql.js exports by closing the connection and opening another.
     const bytes = this.sqlite.export();
     this.statements.clear();
@@ -32,6 +36,7 @@ export class Disk {
   /** Null leaves an empty file. */
   replace(bytes: Uint8Array | null): void {
     this.close();
+    this.loaded = bytes;
     this.sqlite = new this.sql.Database(bytes?.slice());
   }
 
@@ -83,6 +88,11 @@ export class Disk {
         }
       },
     };
+  }
+
+  private opens(): boolean {
+    const [error] = attempt(() => this.sqlite.exec('SELECT 1 FROM sqlite_master'));
+    return error === null;
   }
 
   private admit(sql: string): void {

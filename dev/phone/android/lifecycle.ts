@@ -23,7 +23,7 @@ export function shutDown({ screen, signals, usage }: Android): void {
 /** Ends the process along with its alarm and its notices. */
 function stopLauncher(android: Android): void {
   android.kill();
-  android.state.alarm = null;
+  android.alarm.clear();
   android.state.notices.shown.clear();
 }
 

@@ -41,6 +41,13 @@ export class Permissions {
     this.android.signals.emit({ kind: 'service', service, connected });
   }
 
+  bindServices(): void {
+    for (const service of ['listener', 'accessibility'] as const) {
+      if (!this.isConnected(service)) continue;
+      this.android.signals.emit({ kind: 'service', service, connected: true });
+    }
+  }
+
   port(): PermissionsPort {
     const { conditions, screen } = this.android;
     return {

@@ -1,7 +1,8 @@
 import type { Ports } from '../../../src/ports/ports';
 import type { Android } from './android';
-import { appsPort } from './launcherApps';
+import { appsPort } from './appsPort';
 import type { Process } from './process';
+import { screenPort } from './screenPort';
 
 const never = (): Promise<never> => new Promise(() => {});
 
@@ -27,7 +28,7 @@ export class PortGate {
       files: guard('files', android.device.filesPort()),
       notices: guard('notices', android.notices.port()),
       permissions: guard('permissions', android.permissions.port()),
-      screen: guard('screen', android.screen.port(process)),
+      screen: guard('screen', screenPort(android, process)),
       shade: guard('shade', android.shade.port(process)),
       signals: guard('signals', android.signals.port(process)),
       usage: guard('usage', android.usage.port()),

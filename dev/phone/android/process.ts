@@ -9,7 +9,14 @@ export class Process {
   wakeHandler: (() => Promise<void>) | null = null;
   muted: ReadonlySet<SignalKind> = new Set();
   readonly minuteListeners = new Set<() => void>();
+  readonly focusListeners = new Set<() => void>();
   readonly backListeners = new Set<() => boolean>();
   readonly purchaseListeners = new Set<(update: PurchaseUpdate) => void>();
   readonly tapActions = new Map<string, AppRef>();
+}
+
+/** Returns the stop. */
+export function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
 }

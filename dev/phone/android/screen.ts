@@ -1,10 +1,8 @@
 import type { AppRef } from '../../../src/domain/apps/facts';
 import type { Intent } from '../../../src/ports/device';
-import type { ScreenPort } from '../../../src/ports/screen';
 import type { Signal } from '../../../src/ports/signals';
 import type { Android } from './android';
 import { personal } from './packages';
-import type { Process } from './process';
 import { LAUNCHER_PACKAGE, SYSTEM_UI_PACKAGE } from './system';
 
 export interface Task extends AppRef {
@@ -33,6 +31,9 @@ export function newScreen(): ScreenState {
 }
 
 export class Screen {
+  private hasFocus = false;
+  private startedWhileOff = false;
+
   constructor(
     private readonly android: Android,
     private readonly state: ScreenState,
@@ -94,6 +95,7 @@ export class Screen {
   /** A dialog, a picker or a page of Settings covers the launcher and goes again. */
   coverBriefly(): void {
     if (!this.showsLauncher()) return;
+    this.hasFocus = false;
     this.android.signals.emit({ kind: 'launcherPaused' });
     this.android.signals.emit({ kind: 'launcherResumed' });
   }
@@ -108,7 +110,7 @@ export class Screen {
     this.android.signals.emit({ kind: 'screenOff' });
   }
 
-  /** The app beneath the lock screen raises no window of its own. */
+  /** The app that was already beneath the lock screen raises no window. */
   unlock(): void {
     if (this.state.on) return;
     this.state.on = true;
@@ -116,9 +118,13 @@ export class Screen {
     this.android.usage.log('screenOn');
     this.android.signals.emit({ kind: 'unlock' });
     this.resume();
+    const { packageName, className } = this.state.top;
+    if (this.startedWhileOff) this.raiseWindow(packageName, className);
+    this.startedWhileOff = false;
   }
 
   openShade(): void {
+    this.hasFocus = false;
     this.state.shadeOpen = this.state.on;
     this.raiseWindow(SYSTEM_UI_PACKAGE, 'android.widget.FrameLayout');
   }
@@ -133,30 +139,10 @@ export class Screen {
     if (isLauncher(this.state.top)) this.android.signals.emit({ kind: 'launcherResumed' });
   }
 
-  port(process: Process): ScreenPort {
-    const { conditions, permissions } = this.android;
-    const hasService = (): boolean => permissions.isConnected('accessibility');
-    const attempt = (allowed: boolean, act: () => void): boolean => {
-      if (allowed) act();
-      return allowed;
-    };
-    return {
-      isUnlocked: () => this.state.on,
-      comeForward: (token) => {
-        const exempt = hasService() || permissions.isGranted('home');
-        if (this.showsLauncher() || (exempt && !conditions.refusesBackgroundStarts)) {
-          this.startLauncher(token);
-        }
-      },
-      pressHome: () => attempt(hasService(), () => this.home()),
-      lock: () => attempt(hasService(), () => this.turnOff()),
-      openShade: () =>
-        attempt(hasService() || !conditions.shadeNeedsAccessibility, () => this.openShade()),
-      onBack: (listener) => {
-        process.backListeners.add(listener);
-        return () => void process.backListeners.delete(listener);
-      },
-    };
+  announceFocus(): void {
+    if (this.hasFocus || !this.showsLauncher() || this.state.shadeOpen) return;
+    this.hasFocus = true;
+    for (const listener of this.android.process?.focusListeners ?? []) listener();
   }
 
   private homeTask(): Task {
@@ -169,6 +155,7 @@ export class Screen {
   }
 
   private pause(): void {
+    this.hasFocus = false;
     this.android.usage.leave(this.state.top);
     if (isLauncher(this.state.top)) this.android.signals.emit({ kind: 'launcherPaused' });
   }
@@ -179,6 +166,7 @@ export class Screen {
     const previous = state.top;
     if (state.on) this.pause();
     state.top = next;
+    this.startedWhileOff = !state.on;
     state.shadeOpen = false;
     if (intent) this.android.signals.emit(intent);
     if (!state.on) return;

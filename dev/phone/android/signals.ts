@@ -3,6 +3,17 @@ import type { Android } from './android';
 import type { Process } from './process';
 
 const MUTED_LIMIT = 200;
+const BROADCASTS: ReadonlySet<SignalKind> = new Set([
+  'alarm',
+  'alarmPermission',
+  'boot',
+  'clock',
+  'locale',
+  'profiles',
+  'screenOff',
+  'shutdown',
+  'unlock',
+]);
 
 export class Signals {
   /** While held, signals queue up and nothing wakes, as during a slow cold start. */
@@ -24,6 +35,7 @@ export class Signals {
     }
     this.queue.push(signal);
     if (muted) return;
+    if (BROADCASTS.has(signal.kind)) this.android.alarm.armRetry();
     this.wakeOwed = true;
     this.android.host.requestWake();
   }

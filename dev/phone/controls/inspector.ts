@@ -80,7 +80,7 @@ export class Inspector {
   }
 
   alarm(): AlarmInfo | null {
-    const { alarm } = this.raw();
+    const alarm = this.engine.android.alarm.next();
     if (!alarm) return null;
     const inMs = alarm.atTrueMs - this.trueMs();
     const lateMs = this.engine.android.alarm.ringsAtMs() - alarm.atTrueMs;
