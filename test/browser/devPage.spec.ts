@@ -81,12 +81,12 @@ test.describe('after a reset', () => {
     page,
     phone,
     prompt,
-    screen,
+    launcher,
   }) => {
     const keyboard = page.getByTestId('keyboard');
     await expect(keyboard).toBeVisible();
     const frame = await page.getByTestId('phone').boundingBox();
-    const app = await screen.boundingBox();
+    const app = await launcher.boundingBox();
     expect(frame).toMatchObject({ width: 360, height: 780 });
     expect(frame.y + frame.height - (app.y + app.height)).toBe(300);
 

@@ -4,7 +4,6 @@ import type { Database, SqlValue } from '../../../src/ports/database';
 import type { Conditions } from './conditions';
 
 const WRITES = /\b(insert|update|delete|replace|create|drop|alter|vacuum)\b/i;
-const CONNECTION_SETTINGS = /pragma\s+(secure_delete|foreign_keys)\s*=\s*\w+/gi;
 
 /** The launcher's SQLite file, which outlives its processes. */
 export class Disk {
@@ -14,7 +13,6 @@ export class Disk {
   private loaded: Uint8Array | null = null;
   private inTransaction = false;
   private readonly statements = new Map<string, Statement>();
-  private readonly connectionSettings = new Set<string>();
 
   constructor(
     private readonly sql: SqlJsStatic,
@@ -25,12 +23,7 @@ export class Disk {
 
   bytes(): Uint8Array {
     // sql.js cannot export a file that it cannot open, but nor can it have changed it.
-    if (this.loaded && !this.opens()) return this.loaded;
-    // sql.js exports by closing the connection and opening another.
-    const bytes = this.sqlite.export();
-    this.statements.clear();
-    for (const setting of this.connectionSettings) this.sqlite.exec(setting);
-    return bytes;
+    return this.loaded && !this.opens() ? this.loaded : this.sqlite.export();
   }
 
   /** Null leaves an empty file. */
@@ -43,7 +36,6 @@ export class Disk {
   close(): void {
     this.sqlite.close();
     this.statements.clear();
-    this.connectionSettings.clear();
   }
 
   rollBack(): void {
@@ -58,8 +50,6 @@ export class Disk {
       execSync: (sql) => {
         this.admit(sql);
         this.sqlite.exec(sql);
-        for (const setting of sql.match(CONNECTION_SETTINGS) ?? [])
-          this.connectionSettings.add(setting);
       },
       runSync: (sql, params) => {
         this.admit(sql);

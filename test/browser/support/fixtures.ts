@@ -7,7 +7,7 @@ interface Fixtures {
   phone: Phone;
   prompt: Prompt;
   /** The launcher's own window, without the frame and the panel. */
-  screen: Locator;
+  launcher: Locator;
   panel: Locator;
 }
 
@@ -25,7 +25,7 @@ export const test = base.extend<Fixtures>({
   },
   phone: ({ page }, provide) => provide(phoneOn(page)),
   prompt: ({ page, phone }, provide) => provide(new Prompt(page, () => phone.settle())),
-  screen: ({ page }, provide) => provide(page.getByTestId('launcher')),
+  launcher: ({ page }, provide) => provide(page.getByTestId('launcher')),
   panel: ({ page }, provide) => provide(page.getByTestId('panel')),
 });
 
