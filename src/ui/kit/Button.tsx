@@ -31,7 +31,7 @@ export function Button({
       aria-label={spoken}
       inverse={inverse}
       disabled={disabled}
-      style={[styles.button, kind === 'plain' ? null : styles.boxed(disabled)]}
+      style={[styles.button, kind === 'plain' ? styles.plain(disabled) : styles.boxed(disabled)]}
       {...props}
     >
       <Text tone={inverse ? 'ground' : restingTone} style={styles.label}>
@@ -48,6 +48,7 @@ export function ButtonRow({ children }: { readonly children: ReactNode }): React
 
 const styles = StyleSheet.create((theme) => ({
   button: { paddingHorizontal: SPACE.medium, paddingVertical: SPACE.small },
+  plain: (disabled: boolean) => ({ opacity: disabled ? 0.35 : 1 }),
   boxed: (disabled: boolean) => ({
     flexGrow: 1,
     flexShrink: 1,

@@ -15,5 +15,6 @@ const styles = StyleSheet.create((theme, rt) => ({
     paddingLeft: rt.insets.left,
     paddingRight: rt.insets.right,
     paddingBottom: rt.insets.bottom,
+    _web: { scrollbarColor: `${theme.rule} ${theme.ground}` },
   },
 }));

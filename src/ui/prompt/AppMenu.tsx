@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { attempt } from '../../commands/line/attempt';
 import { type Entry, isShortcut, spoken } from '../../domain/apps/entries';
@@ -10,8 +10,8 @@ import { showInfo, uninstall } from '../../runtime/apps/manage';
 import { isPinned, pin, unpin } from '../../runtime/apps/pins';
 import type { Launcher } from '../../runtime/core/context';
 import { report } from '../../runtime/prompt/output';
+import { AppTitle } from '../apps/AppTitle';
 import { Button, ButtonRow } from '../kit/Button';
-import { Row } from '../kit/Row';
 import { useBack } from '../kit/useBack';
 import { SPACE } from '../theme/metrics';
 import { useLauncher } from '../useLauncher';
@@ -39,16 +39,19 @@ export function AppMenu({ entry, onClose }: Props): ReactNode {
   }
 
   return (
-    <ScrollView testID="app-menu" keyboardShouldPersistTaps="always" style={styles.menu}>
-      <Row label={entry.title} spoken={spoken(entry.title)}>
+    <View testID="app-menu" style={styles.menu}>
+      <View style={styles.heading}>
+        <View accessible role="heading" aria-label={spoken(entry.title)} style={styles.title}>
+          <AppTitle entry={entry} size="body" />
+        </View>
         <Button kind="plain" label="×" spoken="close" onPress={onClose} />
-      </Row>
+      </View>
       <ButtonRow>
         {offersFor(launcher, entry).map((offer) => (
           <Button key={offer.label} label={offer.label} onPress={() => take(offer)} />
         ))}
       </ButtonRow>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -76,13 +79,8 @@ function offersFor(launcher: Launcher, entry: Entry): Offer[] {
   ];
 }
 
-const styles = StyleSheet.create((theme) => ({
-  menu: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '65%',
-    marginBottom: SPACE.small,
-    borderTopWidth: 1,
-    borderColor: theme.rule,
-  },
-}));
+const styles = StyleSheet.create({
+  menu: { paddingBottom: SPACE.medium },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.gutter },
+  title: { flex: 1 },
+});

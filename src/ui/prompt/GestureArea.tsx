@@ -74,6 +74,12 @@ export function GestureArea({ isMain = false, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   area: { alignItems: 'flex-start' },
-  main: { alignItems: 'flex-start', flexGrow: 1, paddingBottom: SPACE.section + SPACE.medium },
+  main: {
+    alignItems: 'flex-start',
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingBottom: SPACE.section + SPACE.medium,
+  },
   backdrop: { position: 'absolute', inset: 0 },
 });

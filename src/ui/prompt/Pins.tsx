@@ -15,51 +15,62 @@ import type { PromptLayout } from './layout';
 
 interface Props {
   readonly pins: readonly Entry[];
-  readonly layout: PromptLayout;
+  readonly shape: PromptLayout['pins'];
   readonly onHold: (entry: Entry) => void;
 }
 
-export function Pins({ pins, layout, onHold }: Props): ReactNode {
+export function Pins({ pins, shape, onHold }: Props): ReactNode {
   const launcher = useLauncher();
-  const textScale = useTextScale();
+  const size = useTextScale() <= 1 && shape === 'column' ? 'large' : 'body';
   if (pins.length === 0) return null;
 
-  const columns = chunk(pins, layout.pinsPerColumn);
-  const isSplit = columns.length > 1;
-  const size = isSplit || layout.isCompact || textScale > 1 ? 'body' : 'large';
-  const grid = (
-    <View style={isSplit ? styles.split : styles.single}>
-      {columns.map((column, index) => (
-        <View key={index} style={isSplit ? styles.half : null}>
-          {column.map((entry) => (
-            <Touchable
-              key={entry.id}
-              testID={`pin-${pins.indexOf(entry)}`}
-              aria-label={spoken(entry.title)}
-              onPress={() => attempt(launcher, () => launch(launcher, entry))}
-              onLongPress={() => onHold(entry)}
-              style={styles.pin}
-            >
-              <AppTitle entry={entry} size={size} />
-            </Touchable>
+  const buttons = pins.map((entry, place) => (
+    <Touchable
+      key={entry.id}
+      testID={`pin-${place}`}
+      aria-label={spoken(entry.title)}
+      onPress={() => attempt(launcher, () => launch(launcher, entry))}
+      onLongPress={() => onHold(entry)}
+      style={styles.pin}
+    >
+      <AppTitle entry={entry} size={size} />
+    </Touchable>
+  ));
+  return <GestureArea>{arrange(buttons, shape)}</GestureArea>;
+}
+
+function arrange(buttons: readonly ReactNode[], shape: Props['shape']): ReactNode {
+  switch (shape) {
+    case 'column':
+      return <View style={styles.column}>{buttons}</View>;
+    case 'twoColumns':
+      return (
+        <View style={styles.twoColumns}>
+          {chunk(buttons, Math.ceil(buttons.length / 2)).map((column, side) => (
+            <View key={side} style={styles.half}>
+              {column}
+            </View>
           ))}
         </View>
-      ))}
-    </View>
-  );
-
-  if (layout.pinsHeightDp === null) return <GestureArea>{grid}</GestureArea>;
-  return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.scrolling(layout.pinsHeightDp)}>
-      {grid}
-    </ScrollView>
-  );
+      );
+    case 'strip':
+      return (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="always"
+          style={styles.strip}
+        >
+          {buttons}
+        </ScrollView>
+      );
+  }
 }
 
 const styles = StyleSheet.create({
-  single: { maxWidth: '100%' },
-  split: { alignSelf: 'stretch', flexDirection: 'row', paddingRight: SPACE.medium },
+  column: { maxWidth: '100%' },
+  twoColumns: { alignSelf: 'stretch', flexDirection: 'row', paddingRight: SPACE.medium },
   half: { flex: 1 },
+  strip: { alignSelf: 'stretch' },
   pin: { paddingLeft: SPACE.gutter, paddingRight: SPACE.small, paddingVertical: SPACE.tight },
-  scrolling: (height: number) => ({ height, flexGrow: 0, flexShrink: 0 }),
 });

@@ -43,7 +43,9 @@ export const PrintedLine = memo(function PrintedLine(
   // The underline goes on whichever part names the way out.
   const words = (
     <View style={styles.words}>
-      <Text style={onTap && !hint ? styles.link : styles.plain}>{text}</Text>
+      <Text tone={items ? 'dim' : 'ink'} style={onTap && !hint ? styles.link : styles.plain}>
+        {text}
+      </Text>
       {hint ? (
         <Text tone="dim" style={onTap ? styles.link : styles.plain}>
           {hint}

@@ -17,7 +17,7 @@ import { useLauncher } from '../useLauncher';
 import { Cursor } from './Cursor';
 import { type Draft, draftOf, recall } from './recall';
 import { Suggestions } from './Suggestions';
-import { useKeyboardOnArrival } from './useKeyboardOnArrival';
+import { raiseKeyboard, useKeyboardOnArrival } from './useKeyboardOnArrival';
 
 export interface LineHandle {
   /** Puts text in the prompt, ready to be edited. */
@@ -48,7 +48,7 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
   }
   function fill(next: string): void {
     write(next);
-    if (next) input.current?.focus();
+    if (next) raiseKeyboard(input.current);
   }
   const reset = (): void => write('');
 

@@ -16,24 +16,20 @@ import { Output } from './Output';
 import { Pins } from './Pins';
 import { type LineHandle, PromptLine } from './PromptLine';
 import { StatusLine } from './StatusLine';
+import { useFreshReply } from './useFreshReply';
 
 export function PromptScreen({ line }: { readonly line: RefObject<LineHandle | null> }): ReactNode {
   const launcher = useLauncher();
   const textScale = useTextScale();
+  const reply = useFreshReply();
   const [heightDp, setHeightDp] = useState(Infinity);
   const [held, setHeld] = useState<Entry | null>(null);
   const recall = useCallback((text: string) => line.current?.fill(text), [line]);
   const closeMenu = (): void => setHeld(null);
 
   const pins = pinsOf(launcher);
-  const lines = outputLines(launcher);
   const menuEntry = held && entryById(launcher, held.id);
-  const layout = layoutOf({
-    heightDp,
-    textScale,
-    pinCount: pins.length,
-    hasOutput: lines.length > 0,
-  });
+  const layout = layoutOf({ heightDp, textScale, pinCount: pins.length, reply });
 
   return (
     <Screen>
@@ -48,7 +44,14 @@ export function PromptScreen({ line }: { readonly line: RefObject<LineHandle | n
           <Clock isCompact={layout.isCompact} />
           <StatusLine isCompact={layout.isCompact} />
         </GestureArea>
-        <Output launcher={launcher} lines={lines} onRecall={recall} onHold={setHeld} />
+        <Output
+          launcher={launcher}
+          lines={outputLines(launcher)}
+          reply={reply}
+          isAbovePins={pins.length > 0 || Boolean(menuEntry)}
+          onRecall={recall}
+          onHold={setHeld}
+        />
         <PromptLine
           ref={line}
           maxSuggestions={layout.maxSuggestions}
@@ -58,7 +61,7 @@ export function PromptScreen({ line }: { readonly line: RefObject<LineHandle | n
           {menuEntry ? (
             <AppMenu entry={menuEntry} onClose={closeMenu} />
           ) : (
-            <Pins pins={pins} layout={layout} onHold={setHeld} />
+            <Pins pins={pins} shape={layout.pins} onHold={setHeld} />
           )}
         </PromptLine>
       </View>

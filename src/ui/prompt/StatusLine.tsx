@@ -30,5 +30,12 @@ export function StatusLine({ isCompact }: { readonly isCompact: boolean }): Reac
 }
 
 const styles = StyleSheet.create({
-  status: { maxWidth: '100%', paddingHorizontal: SPACE.gutter },
+  status: {
+    maxWidth: '100%',
+    justifyContent: 'flex-start',
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.tight,
+    // The lower half of its touch target is blank, and serves as part of the gap beneath.
+    marginBottom: -SPACE.gutter,
+  },
 });

@@ -1,40 +1,41 @@
+import { sumBy } from 'es-toolkit/math';
+import type { Line } from '../../runtime/prompt/output';
 import { SPACE, TOUCH_DP, TYPE } from '../theme/metrics';
 
-/** Below this, at ordinary text size, the keyboard is up or the phone is on its side. */
+/** Below this, the keyboard is up or the phone is on its side. */
 const ROOMY_DP = 600;
-/** What the large clock, the empty space and the prompt need between them. */
-const ROOMY_FRAME_DP = 280;
-const MAX_SHORT_COLUMN = 4;
+/** What the large clock, the empty space, a short reply and the prompt need between them. */
+const ROOMY_FRAME_DP = 330;
+/** The same four take a row each when the clock is a line. */
+const COMPACT_FRAME_ROWS = 4;
+const MAX_SHORT_REPLY_PARTS = 3;
 
 interface Conditions {
   readonly heightDp: number;
   readonly textScale: number;
   readonly pinCount: number;
-  readonly hasOutput: boolean;
+  /** What the user has just been told. */
+  readonly reply: readonly Line[];
 }
 
 export interface PromptLayout {
   readonly isCompact: boolean;
-  readonly pinsPerColumn: number;
-  /** Set when the pins are too tall for their place, and scroll within it. */
-  readonly pinsHeightDp: number | null;
+  /** A strip is one row that scrolls sideways. */
+  readonly pins: 'column' | 'twoColumns' | 'strip';
   readonly maxSuggestions: number;
 }
 
-export function layoutOf({ heightDp, textScale, pinCount, hasOutput }: Conditions): PromptLayout {
+export function layoutOf({ heightDp, textScale, pinCount, reply }: Conditions): PromptLayout {
   const rowDp = Math.max(TOUCH_DP, TYPE.body.lineHeight * textScale + SPACE.small);
   const rowCount = Math.floor(heightDp / rowDp);
-  const isCompact = heightDp < ROOMY_DP || (hasOutput && textScale > 1.5);
-  const isCrowded = isCompact || hasOutput || pinCount * rowDp > heightDp - ROOMY_FRAME_DP;
-  const pinsPerColumn =
-    isCrowded && pinCount > (isCompact ? 1 : MAX_SHORT_COLUMN) ? Math.ceil(pinCount / 2) : pinCount;
-  // The clock, the empty space, some output and the prompt keep a row each.
-  const pinRowsThatFit = Math.max(1, rowCount - (hasOutput ? 4 : 3));
-  return {
-    isCompact,
-    pinsPerColumn,
-    // Half a row shows that there are more.
-    pinsHeightDp: pinsPerColumn > pinRowsThatFit ? Math.max(1, pinRowsThatFit - 0.5) * rowDp : null,
-    maxSuggestions: Math.max(1, rowCount - 2),
-  };
+  const isCompact = heightDp < ROOMY_DP;
+
+  function pins(): PromptLayout['pins'] {
+    const replyParts = sumBy(reply, ({ hint, items = [] }) => (hint ? 2 : 1) + items.length);
+    if (replyParts * textScale > MAX_SHORT_REPLY_PARTS) return 'strip';
+    if (!isCompact && pinCount * rowDp <= heightDp - ROOMY_FRAME_DP) return 'column';
+    return pinCount <= 2 * (rowCount - COMPACT_FRAME_ROWS) ? 'twoColumns' : 'strip';
+  }
+
+  return { isCompact, pins: pins(), maxSuggestions: rowCount - 2 };
 }
