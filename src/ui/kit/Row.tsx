@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { SPACE, TOUCH_DP } from '../theme/metrics';
+import { useTextScale } from '../theme/textScale';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,10 +32,15 @@ export function Row({
   children,
   ...props
 }: RowProps): ReactNode {
+  const scale = useTextScale();
   const tone = props.disabled ? 'dim' : 'ink';
   const content = (
     <>
-      {mark ? <Text tone={props['aria-checked'] ? 'ink' : 'dim'}>{mark}</Text> : null}
+      {mark ? (
+        <Text tone={props['aria-checked'] ? 'ink' : 'dim'} style={styles.mark}>
+          {mark}
+        </Text>
+      ) : null}
       <View style={styles.words}>
         <View style={styles.firstLine}>
           <Text tone={tone} style={styles.shrinks}>
@@ -54,7 +60,7 @@ export function Row({
       </View>
     </>
   );
-  const style = [styles.main, children ? styles.besideButtons : null];
+  const style = [styles.main, children ? styles.besideButtons(scale) : null];
   const main = props.onPress ? (
     <Touchable
       aria-label={spoken ?? [label, value, detail].filter(Boolean).join(', ')}
@@ -86,15 +92,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.medium,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  mark: { flexShrink: 0 },
+  words: { flex: 1 },
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.gutter,
   },
-  shrinks: { flexShrink: 1 },
+  shrinks: { maxWidth: '100%' },
   withButtons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  besideButtons: { flexGrow: 1, flexShrink: 1, paddingRight: 0 },
+  // With large text the buttons drop beneath, in every row alike.
+  besideButtons: (scale: number) => ({
+    flexGrow: 1,
+    flexBasis: 160 * scale,
+    flexShrink: 1,
+    paddingRight: 0,
+  }),
   buttons: { flexDirection: 'row', marginLeft: 'auto', paddingRight: SPACE.small },
 });

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { TYPE } from '../theme/metrics';
 import { useTextScale } from '../theme/textScale';
+import { Shown } from './Shown';
 
 const BLINK_MS = 600;
 
@@ -19,7 +20,14 @@ export function Cursor(): ReactNode {
     return () => clearInterval(timer);
   }, [isStill]);
 
-  return <View testID="cursor" style={styles.cursor(isLit || isStill, scale)} />;
+  // Unlit, it still covers the input's own caret, which pasting needs and so cannot be hidden.
+  return (
+    <View style={styles.cell(scale, 'ground')}>
+      <Shown when={isLit || isStill} testID="cursor">
+        <View style={styles.cell(scale, 'ink')} />
+      </Shown>
+    </View>
+  );
 }
 
 function useReducedMotion(): boolean {
@@ -33,12 +41,9 @@ function useReducedMotion(): boolean {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  cursor: (isLit: boolean, scale: number) => ({
-    position: 'absolute',
-    pointerEvents: 'none',
+  cell: (scale: number, colour: 'ground' | 'ink') => ({
     width: TYPE.body.fontSize * 0.6 * scale,
     height: TYPE.body.fontSize * 1.4 * scale,
-    // Unlit, it still covers the input's own caret, which pasting needs and so cannot be hidden.
-    backgroundColor: isLit ? theme.ink : theme.ground,
+    backgroundColor: theme[colour],
   }),
 }));

@@ -101,8 +101,8 @@ const styles = StyleSheet.create({
     columnGap: SPACE.gutter,
     paddingHorizontal: SPACE.gutter,
   },
-  plain: { flexShrink: 1 },
-  link: { flexShrink: 1, textDecorationLine: 'underline' },
+  plain: { maxWidth: '100%' },
+  link: { maxWidth: '100%', textDecorationLine: 'underline' },
   items: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.gutter / 2 },
   item: { maxWidth: '100%', paddingHorizontal: SPACE.gutter / 2 },
 });

@@ -1,23 +1,23 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { attempt } from '../../commands/line/attempt';
 import { choose, complete, submit } from '../../commands/line/submit';
 import { suggest } from '../../commands/line/suggest';
 import type { Entry } from '../../domain/apps/entries';
 import { earlierLines } from '../../runtime/prompt/output';
-import { listen } from '../../runtime/utilities/voice';
 import { Input } from '../kit/Input';
 import { Text } from '../kit/Text';
-import { Touchable } from '../kit/Touchable';
 import { useBack } from '../kit/useBack';
 import { SPACE } from '../theme/metrics';
 import { useTextScale } from '../theme/textScale';
 import { useLauncher } from '../useLauncher';
 import { Cursor } from './Cursor';
+import { LineControl } from './LineControl';
 import { type Draft, draftOf, recall } from './recall';
+import { Shown } from './Shown';
 import { Suggestions } from './Suggestions';
 import { raiseKeyboard, useKeyboardOnArrival } from './useKeyboardOnArrival';
+import { useStableHandler } from './useStableHandler';
 
 export interface LineHandle {
   /** Puts text in the prompt, ready to be edited. */
@@ -34,10 +34,14 @@ interface Props {
   readonly children: ReactNode;
 }
 
+// React skips an element that it has seen before.
+const SIGN = <Text aria-hidden>{'> '}</Text>;
+const CURSOR = <Cursor />;
+
 /** The typed text lives here, so that a keystroke renders only the input and the suggestions. */
 export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: Props): ReactNode {
   const launcher = useLauncher();
-  const hint = useTextScale() > 1 ? ' help' : '  an app, or help';
+  const hint = useTextScale() > 1 ? '  help' : '  an app, or help';
   const input = useRef<TextInput>(null);
   const [draft, setDraft] = useState<Draft>(draftOf(''));
   const { text } = draft;
@@ -50,7 +54,7 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
     write(next);
     if (next) raiseKeyboard(input.current);
   }
-  const reset = (): void => write('');
+  const reset = useStableHandler(() => write(''));
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;
@@ -80,7 +84,7 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
 
   return (
     <>
-      <View style={rows.length > 0 ? styles.away : null}>{children}</View>
+      <Shown when={rows.length === 0}>{children}</Shown>
       <Suggestions
         rows={rows}
         onChoose={(row) => fill(choose(launcher, text, row))}
@@ -90,7 +94,7 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
         }}
       />
       <View style={styles.line}>
-        <Text aria-hidden>{'> '}</Text>
+        {SIGN}
         <View style={styles.field}>
           <Input
             ref={input}
@@ -105,24 +109,17 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
             onKeyPress={onKeyPress}
             onSubmitEditing={({ nativeEvent }) => write(submit(launcher, nativeEvent.text))}
           />
-          {text ? null : <Cursor />}
+          <View style={styles.cursor}>
+            <Shown when={text === ''}>{CURSOR}</Shown>
+          </View>
         </View>
-        <Touchable
-          aria-label={text ? 'clear the line' : 'mic, voice input'}
-          onPress={text ? reset : () => attempt(launcher, () => listen(launcher))}
-          style={styles.control}
-        >
-          <Text size={text ? 'body' : 'small'} tone="dim">
-            {text ? '×' : 'mic'}
-          </Text>
-        </Touchable>
+        <LineControl hasText={text !== ''} onClear={reset} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  away: { display: 'none' },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -131,5 +128,5 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.rule,
   },
   field: { flex: 1, justifyContent: 'center' },
-  control: { alignSelf: 'stretch', paddingHorizontal: SPACE.gutter },
+  cursor: { position: 'absolute', pointerEvents: 'none' },
 }));

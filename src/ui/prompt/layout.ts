@@ -8,6 +8,8 @@ const ROOMY_DP = 600;
 const ROOMY_FRAME_DP = 330;
 /** The same four take a row each when the clock is a line. */
 const COMPACT_FRAME_ROWS = 4;
+/** Beyond it, half a phone's width holds too few letters to tell apps apart. */
+const MAX_TWO_COLUMN_SCALE = 1.5;
 const MAX_SHORT_REPLY_PARTS = 3;
 
 interface Conditions {
@@ -34,7 +36,9 @@ export function layoutOf({ heightDp, textScale, pinCount, reply }: Conditions): 
     const replyParts = sumBy(reply, ({ hint, items = [] }) => (hint ? 2 : 1) + items.length);
     if (replyParts * textScale > MAX_SHORT_REPLY_PARTS) return 'strip';
     if (!isCompact && pinCount * rowDp <= heightDp - ROOMY_FRAME_DP) return 'column';
-    return pinCount <= 2 * (rowCount - COMPACT_FRAME_ROWS) ? 'twoColumns' : 'strip';
+    const fitsTwice =
+      textScale <= MAX_TWO_COLUMN_SCALE && pinCount <= 2 * (rowCount - COMPACT_FRAME_ROWS);
+    return fitsTwice ? 'twoColumns' : 'strip';
   }
 
   return { isCompact, pins: pins(), maxSuggestions: rowCount - 2 };
