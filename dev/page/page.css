@@ -25,8 +25,12 @@
 }
 
 body {
-  min-height: 100dvh;
   margin: 0;
+}
+
+/* The launcher paints the body in its own theme, taking it for its window. */
+#root {
+  min-height: 100dvh;
   background: var(--ground);
 }
 
