@@ -14,6 +14,12 @@ export interface Entitlement {
   readonly paidCheckedAtSteadyMs: number;
 }
 
+export const UNANSWERED: Entitlement = {
+  standing: 'none',
+  owesAcknowledgement: false,
+  paidCheckedAtSteadyMs: 0,
+};
+
 /** `unconfirmed`: it was paid for, but the store has not answered for longer than the grace. */
 export type ProState = 'active' | 'unconfirmed' | 'pending' | 'suspended' | 'none';
 
@@ -47,5 +53,6 @@ export function proStateAt(entitlement: Entitlement, steadyMs: number): ProState
 /** A launcher runs for weeks, so asking only when it starts would use up the grace. */
 export function isCheckDue(entitlement: Entitlement, steadyMs: number): boolean {
   const { standing, owesAcknowledgement, paidCheckedAtSteadyMs } = entitlement;
-  return standing !== 'none' && (owesAcknowledgement || steadyMs - paidCheckedAtSteadyMs >= DAY_MS);
+  if (standing === 'none') return paidCheckedAtSteadyMs === UNANSWERED.paidCheckedAtSteadyMs;
+  return owesAcknowledgement || steadyMs - paidCheckedAtSteadyMs >= DAY_MS;
 }

@@ -37,6 +37,13 @@ export async function checkPurchases(launcher: Launcher): Promise<Result> {
   return DONE;
 }
 
+/** For a check that the user did not ask for, whose failure is not worth a toast. */
+export function checkPurchasesQuietly(launcher: Launcher): void {
+  launcher.spawn('Pro', async () => {
+    await checkPurchases(launcher);
+  });
+}
+
 /** Takes in a purchase that the store reported unasked. */
 export function acceptPurchase(launcher: Launcher, purchase: Purchase): void {
   accept(launcher, [purchase], ++dealings(launcher).lastTurn);

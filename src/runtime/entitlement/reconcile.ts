@@ -4,7 +4,7 @@ import type { Launcher, Outlook, Pass } from '../core/context';
 import { memory } from '../core/memory';
 import { followPurchase, noteSheetClosed } from './paywall';
 import { proHoldsUntilSteadyMs } from './pro';
-import { checkPurchases } from './purchases';
+import { checkPurchasesQuietly } from './purchases';
 
 /** Checks ride on the hourly pass and set no alarm of their own. This is their least distance. */
 const RETRY_AFTER_MS = 30 * MINUTE_MS;
@@ -22,8 +22,7 @@ export function reconcileEntitlement(launcher: Launcher, pass: Pass): Outlook {
 
   if (pass.isFirst || wantsCheck(launcher, pass)) {
     lastCheck(launcher).steadyMs = pass.now.steadyMs;
-    // Nobody asked for this check, so its failure is not worth a toast.
-    launcher.spawn('Pro', async () => void (await checkPurchases(launcher)));
+    checkPurchasesQuietly(launcher);
   }
   return { dueAtSteadyMs: proHoldsUntilSteadyMs(launcher) };
 }
@@ -31,9 +30,9 @@ export function reconcileEntitlement(launcher: Launcher, pass: Pass): Outlook {
 function wantsCheck(launcher: Launcher, pass: Pass): boolean {
   const entitlement = launcher.store.values.entitlement.get();
   const isDue = isCheckDue(entitlement, pass.now.steadyMs);
+  const isUnsettled =
+    entitlement.standing === 'purchased' ? isDue : entitlement.standing !== 'none';
   // The user may be back from paying, or from getting online.
-  if (pass.saw('launcherResumed')) {
-    return isDue || entitlement.standing === 'pending' || entitlement.standing === 'suspended';
-  }
+  if (isUnsettled && pass.saw('launcherResumed')) return true;
   return isDue && pass.now.steadyMs - lastCheck(launcher).steadyMs >= RETRY_AFTER_MS;
 }

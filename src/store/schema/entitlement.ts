@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { type Entitlement, STANDINGS } from '../../domain/entitlement/entitlement';
+import { type Entitlement, STANDINGS, UNANSWERED } from '../../domain/entitlement/entitlement';
 import { defineValue } from '../definitions';
 
 const entitlementSchema = z.object({
@@ -9,9 +9,5 @@ const entitlementSchema = z.object({
 });
 
 export const entitlementValues = {
-  entitlement: defineValue<Entitlement>(entitlementSchema, {
-    standing: 'none',
-    owesAcknowledgement: false,
-    paidCheckedAtSteadyMs: 0,
-  }),
+  entitlement: defineValue<Entitlement>(entitlementSchema, UNANSWERED),
 };
