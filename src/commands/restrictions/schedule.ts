@@ -4,9 +4,8 @@ import { formatHours } from '../../domain/restrictions/wording';
 import type { TimeRange } from '../../domain/time/parseTime';
 import type { Launcher } from '../../runtime/core/context';
 import { print, report } from '../../runtime/prompt/output';
-import { isRunning } from '../../runtime/restrictions/inForce';
 import { type Rule, schedulesOf, titleOfSubject, visible } from '../../runtime/restrictions/rules';
-import { addSchedule, removeSchedule } from '../../runtime/restrictions/schedules';
+import { addSchedule, describeHours, removeSchedule } from '../../runtime/restrictions/schedules';
 import { coverageLines, ruleProblems } from '../../runtime/restrictions/status';
 import { fillPrompt } from '../../runtime/screen/requests';
 import { type Command, form } from '../command';
@@ -44,10 +43,8 @@ function add(
 }
 
 function list(launcher: Launcher): void {
-  const formats = launcher.ports.clock.formats();
   const lines = visible(launcher, schedulesOf(launcher)).map((schedule, index) => ({
-    text: `${index + 1}. ${titleOfSubject(launcher, schedule.subject)} ${formatHours(schedule, formats)}`,
-    hint: isRunning(launcher, 'schedule', schedule.id) ? 'running' : undefined,
+    text: `${index + 1}. ${titleOfSubject(launcher, schedule.subject)} ${describeHours(launcher, schedule)}`,
     onTap: () => fillPrompt(launcher, `schedule remove ${index + 1}`),
   }));
   if (lines.length > 0) print(launcher, ...lines, ...ruleProblems(launcher));

@@ -39,10 +39,18 @@ export function isSpent(budget: Budget, use: AppUsage, inUse: boolean): boolean 
   return left.timeMs === 0 || left.opens === 0;
 }
 
+export function nextMidnightWallMs({ wallMs, zone }: Now): number {
+  return localTime(wallMs, zone).endOf('day').toMillis() + 1;
+}
+
 /** Midnight is fixed on steady time here, so that moving the clock forward cannot bring it. */
 export function closeUntilMidnight({ id, apps }: DailyLimit, now: Now): Restriction {
-  const midnight = localTime(now.wallMs, now.zone).endOf('day').toMillis() + 1;
-  return { kind: 'limit', apps, endsAtSteadyMs: toSteadyMs(midnight, now), ruleId: id };
+  return {
+    kind: 'limit',
+    apps,
+    endsAtSteadyMs: toSteadyMs(nextMidnightWallMs(now), now),
+    ruleId: id,
+  };
 }
 
 export function allowsMore(next: Budget, previous: Budget): boolean {

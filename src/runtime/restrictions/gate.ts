@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { decide, type Verdict } from '../../domain/restrictions/decision';
+import { nextMidnightWallMs } from '../../domain/restrictions/limits';
 import { formatWait } from '../../domain/restrictions/wording';
 import { formatWhen } from '../../domain/time/format';
 import { toWallMs } from '../../domain/time/now';
@@ -39,10 +40,11 @@ export function waitOf(launcher: Launcher, { reason, opensAtSteadyMs }: Verdict)
   return `${formatWait(reason, opensAtSteadyMs - launcher.now().steadyMs)} left`;
 }
 
-/** A deadline as the clock will show it: "18:00" or "tomorrow 07:00". */
+/** A deadline as the clock will show it: "18:00", "midnight" or "tomorrow 07:00". */
 export function whenOf(launcher: Launcher, steadyMs: number): string {
   const now = launcher.now();
   // The two clocks are read a moment apart, which must not turn 07:00 into 06:59.
   const wallMs = Math.round(toWallMs(steadyMs, now) / SECOND_MS) * SECOND_MS;
+  if (wallMs === nextMidnightWallMs(now)) return 'midnight';
   return formatWhen(wallMs, now, launcher.ports.clock.formats());
 }

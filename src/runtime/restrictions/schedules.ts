@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { checkRange, type WeeklyHours } from '../../domain/restrictions/rules';
+import { checkRange, type Schedule, type WeeklyHours } from '../../domain/restrictions/rules';
+import { formatHours } from '../../domain/restrictions/wording';
 import type { Result } from '../../domain/result';
 import type { Subject } from '../../store/schema/restrictions';
 import { mayShow } from '../apps/catalog';
@@ -37,4 +38,10 @@ export function removeSchedule(launcher: Launcher, schedule: Rule, onSaved: OnSa
   const title = `remove the schedule for ${titleOfSubject(launcher, subject)}`;
   const freesAnApp = isRunning(launcher, 'schedule', id);
   loosen(launcher, { freesAnApp, title, confirmLabel: 'Remove', change }, onSaved);
+}
+
+/** "22:00-07:00 daily", and whether that is now. */
+export function describeHours(launcher: Launcher, schedule: Schedule): string {
+  const hours = formatHours(schedule, launcher.ports.clock.formats());
+  return isRunning(launcher, 'schedule', schedule.id) ? `${hours}, running` : hours;
 }

@@ -23,6 +23,7 @@ export function forgetRestrictedApp(launcher: Launcher, app: AppKey): void {
     apps: without(apps, app),
     groups: groups.filter((name) => tables.groups.get(name)),
   }));
+  disownOrphans(launcher);
 }
 
 /**
@@ -48,6 +49,16 @@ export function followGroupEdit(
   if (difference(members, apps).length > 0) detachWindows(launcher, schedules);
   widenRunning(launcher, 'schedule', schedules, added);
   widenRunning(launcher, 'limit', limitsOf(launcher).filter(namesGroup), added);
+}
+
+/** What outlives its rule runs to its end, and must not pass to the next rule to get that id. */
+function disownOrphans({ store }: Launcher): void {
+  const { restrictions, schedules, limits } = store.tables;
+  for (const [id, restriction] of restrictions.all()) {
+    const { kind, ruleId } = restriction;
+    const isOrphan = ruleId !== null && !(kind === 'limit' ? limits : schedules).get(ruleId);
+    if (isOrphan) restrictions.set(id, { ...restriction, ruleId: null });
+  }
 }
 
 function widenRunning(

@@ -58,7 +58,7 @@ export function LimitsScreen(): ReactNode {
   const members = visible(launcher, limitsOf(launcher)).map((limit) => ({
     id: limit.id,
     label: titleOfSubject(launcher, limit.subject),
-    detail: compact([`${formatBudget(limit)} a day`, leftNote(launcher, [limit])]).join(', '),
+    detail: compact([`${formatBudget(limit)} a day`, leftNote(launcher, [limit])]).join(',\n'),
     edit: () => setStep({ subjects: [limit.subject], budget: formatBudget(limit) }),
     remove() {
       removeLimits(launcher, [limit], limit.subject, toastIfRefused);

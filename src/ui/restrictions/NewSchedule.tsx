@@ -83,7 +83,7 @@ export function NewSchedule({ onClose }: { readonly onClose: () => void }): Reac
         <FieldPage
           title={title}
           label="hours"
-          note="From when to when they are closed, such as 9-17 or 10:30pm-6am."
+          note="The hours to block, such as 9-17 or 10:30pm-6am."
           initial={formatRange(NIGHT, launcher.ports.clock.formats())}
           selectTextOnFocus
           onSubmit={add}

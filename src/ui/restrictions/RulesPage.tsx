@@ -26,7 +26,7 @@ export function RulesPage({ addLabel, onAdd, ...page }: Props): ReactNode {
   return (
     <CollectionPage {...page} add={add}>
       {problems.map(({ text, hint, onTap }) => (
-        <Row key={text} label={text} detail={hint} onPress={onTap} />
+        <Row key={text} mark="!" label={text} detail={hint} onPress={onTap} />
       ))}
     </CollectionPage>
   );

@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { formatHours } from '../../domain/restrictions/wording';
 import { DONE } from '../../domain/result';
-import { isRunning } from '../../runtime/restrictions/inForce';
 import { schedulesOf, titleOfSubject, visible } from '../../runtime/restrictions/rules';
-import { removeSchedule } from '../../runtime/restrictions/schedules';
+import { describeHours, removeSchedule } from '../../runtime/restrictions/schedules';
 import { toastIfRefused } from '../kit/Toasts';
 import { useLauncher } from '../useLauncher';
 import { NewSchedule } from './NewSchedule';
@@ -14,18 +12,15 @@ export function SchedulesScreen(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   if (isAdding) return <NewSchedule onClose={() => setIsAdding(false)} />;
 
-  const members = visible(launcher, schedulesOf(launcher)).map((schedule) => {
-    const hours = formatHours(schedule, launcher.ports.clock.formats());
-    return {
-      id: schedule.id,
-      label: titleOfSubject(launcher, schedule.subject),
-      detail: isRunning(launcher, 'schedule', schedule.id) ? `${hours}, running` : hours,
-      remove() {
-        removeSchedule(launcher, schedule, toastIfRefused);
-        return DONE;
-      },
-    };
-  });
+  const members = visible(launcher, schedulesOf(launcher)).map((schedule) => ({
+    id: schedule.id,
+    label: titleOfSubject(launcher, schedule.subject),
+    detail: describeHours(launcher, schedule),
+    remove() {
+      removeSchedule(launcher, schedule, toastIfRefused);
+      return DONE;
+    },
+  }));
   return (
     <RulesPage
       title="schedules"
