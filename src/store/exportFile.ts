@@ -21,7 +21,7 @@ export interface Export extends PortableRecords {
   readonly screenTime: UsageDays;
 }
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().check(z.positive()) });
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.optional(z.unknown()) });
 
 const exportSchema: z.ZodMiniType<Export> = z.object({
   settings: z.object(
@@ -40,8 +40,9 @@ export function readExport(text: string): Result<Export> {
   if (!json.ok) return json;
   const header = headerSchema.safeParse(json.value);
   if (!header.success) return refuse('that file is not a Text Launcher export');
-  if (header.data.version > VERSION)
+  if (Number(header.data.version) > VERSION)
     return refuse('that file is from a newer version: update this app');
+  if (header.data.version !== VERSION) return refuse(`bad file: version must be ${VERSION}`);
 
   const contents = exportSchema.safeParse(json.value, { reportInput: true });
   if (!contents.success) return refuse(`bad file: ${describe(contents.error.issues)}`);
@@ -57,8 +58,8 @@ function parseJson(text: string): Result<unknown> {
   if (!trimmed) return refuse('that file is empty');
   try {
     return ok(JSON.parse(trimmed));
-  } catch {
-    return refuse('that file is cut short, or is not JSON in UTF-8');
+  } catch (error) {
+    return refuse(`that file is not JSON in UTF-8: ${(error as SyntaxError).message}`);
   }
 }
 
