@@ -95,7 +95,7 @@ describe('a daily limit', () => {
 
   test.each([
     ['30m', { timeMs: 30 * MINUTE_MS }],
-    ['Half an hour a day.', { timeMs: 30 * MINUTE_MS }],
+    ['To half an hour a day.', { timeMs: 30 * MINUTE_MS }],
     ['1 open', { opens: 1 }],
     ['five times per day', { opens: 5 }],
     ['30m and 5 opens', budget],

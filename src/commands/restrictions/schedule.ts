@@ -62,6 +62,11 @@ export const scheduleCommand: Command = {
   forms: [
     form([targets(), timeRange], add, { paid: true }),
     form([targets(), timeRange, weekdays], add, { paid: true }),
+    form(
+      [targets(), weekdays, timeRange],
+      (launcher, chosen, days, range) => add(launcher, chosen, range, days),
+      { paid: true },
+    ),
     form([], list),
     form([word('remove'), listed], (launcher, _, schedule) => remove(launcher, schedule)),
   ],

@@ -8,12 +8,12 @@ import type { Budget } from './limits';
 
 const MAX_TIME_MS = 23 * HOUR_MS;
 const MAX_OPENS = 999;
-const PER_DAY = /( (a|per|each) day| ?\/ ?day| daily)$/;
+const FILLER = /^to |( (a|per|each) day| ?\/ ?day| daily)$/g;
 const OPENS = /(?:^|,? (?:and )?)(\d+) ?(?:opens?|times?|x)(?:$|,? (?:and )?)/;
 
 /** Reads "30m", "5 opens" or both, and gives only the measures named. Null for any other text. */
 export function parseBudget(text: string): Result<Partial<Budget>> | null {
-  const phrase = parseNumberWords(plainPhrase(text).replace(PER_DAY, ''));
+  const phrase = parseNumberWords(plainPhrase(text).replace(FILLER, ''));
   const count = OPENS.exec(phrase)?.[1];
   const time = phrase.replace(OPENS, '');
   const timeMs = time || !count ? parseDuration(time) : undefined;

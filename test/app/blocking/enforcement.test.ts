@@ -1,5 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time/units';
 import { changeChoices } from '../../../src/runtime/apps/choices';
+import { openHeld } from '../../../src/runtime/digest/answers';
+import { heldItems } from '../../../src/runtime/digest/items';
 import { INSTAGRAM, MAPS, opens, startPro, status } from './support';
 
 const windowOf = (packageName) => ({ kind: 'window', packageName, className: null });
@@ -161,4 +163,13 @@ test('wherever the process dies while blocking, the app does not stay', async ()
     await user.phone.system.raiseWindow('keyboard');
     expect([call, user.front()]).toEqual([call, 'launcher']);
   }
+});
+
+test("a blocked app's held notification does not open it, and is kept", async () => {
+  const user = await startBlocked({ granted: ['listener', 'post'] });
+  await user.run('digest add 18:00');
+  await user.phone.notify({ packageName: INSTAGRAM, title: 'Ann', text: 'liked your photo' });
+  await user.act((launcher) => openHeld(launcher, heldItems(launcher)[0]));
+  expect([user.front(), user.overlay().kind]).toEqual(['launcher', 'block']);
+  expect(heldItems(user.launcher)).toHaveLength(1);
 });

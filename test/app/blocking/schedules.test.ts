@@ -14,6 +14,7 @@ test.each([
   ['schedule insta 22-7', 'Instagram blocked 22:00-07:00 daily'],
   ['Schedule insta, tiktok 9 - 5pm mon-fri', 'Instagram, TikTok blocked 09:00-17:00 weekdays'],
   ['schedule youtube music 6:30 PM to 7 AM sat, sun', 'YouTube Music blocked 18:30-07:00 weekends'],
+  ['schedule insta weekdays 9-17', 'Instagram blocked 09:00-17:00 weekdays'],
   ['schedule 1password 18.00–24.00 wed', '1Password blocked 18:00-00:00 wed'],
 ])('reads "%s"', async (line, reply) => {
   expect(await (await startPro()).run(line)).toEqual([reply]);
