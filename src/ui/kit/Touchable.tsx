@@ -9,6 +9,8 @@ import {
 import { StyleSheet } from 'react-native-unistyles';
 import { TOUCH_DP } from '../theme/metrics';
 
+const DRAG_DP = 32;
+
 interface Props extends Omit<PressableProps, 'style'> {
   /** Inverse video: give the text inside the `ground` tone. */
   readonly inverse?: boolean;
@@ -17,10 +19,16 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** Whatever can be tapped: thumb-sized, with a pressed state and a ring for keyboard focus. */
-export function Touchable({ inverse = false, autoFocus, style, ...props }: Props): ReactNode {
+export function Touchable({
+  inverse = false,
+  autoFocus,
+  style,
+  onPress,
+  ...props
+}: Props): ReactNode {
   const view = useRef<View>(null);
-  // A pointer gives focus too, but only a keyboard needs to see where it is.
-  const isPointedAt = useRef(false);
+  const pointerDownY = useRef<number | null>(null);
+  const wasDragged = useRef(false);
   const [hasRing, setHasRing] = useState(false);
 
   useEffect(() => {
@@ -31,12 +39,21 @@ export function Touchable({ inverse = false, autoFocus, style, ...props }: Props
     <Pressable
       ref={view}
       role="button"
-      onPointerDown={() => {
-        isPointedAt.current = true;
+      onPointerDown={({ nativeEvent }) => {
+        pointerDownY.current = nativeEvent.pageY;
       }}
-      onFocus={() => setHasRing(!isPointedAt.current)}
+      onPointerUp={({ nativeEvent: { pageY } }) => {
+        wasDragged.current = Math.abs(pageY - (pointerDownY.current ?? pageY)) > DRAG_DP;
+      }}
+      // Android cancels a press that turns into a swipe, but a browser still reports it.
+      onPress={(event) => {
+        if (!wasDragged.current) onPress?.(event);
+        wasDragged.current = false;
+      }}
+      // A pointer gives focus too, but only a keyboard needs to see where it is.
+      onFocus={() => setHasRing(pointerDownY.current === null)}
       onBlur={() => {
-        isPointedAt.current = false;
+        pointerDownY.current = null;
         setHasRing(false);
       }}
       style={({ pressed }) => [styles.touchable(inverse, pressed, hasRing), style]}

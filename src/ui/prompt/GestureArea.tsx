@@ -45,7 +45,7 @@ export function GestureArea({ isMain = false, children }: Props): ReactNode {
   );
 
   return (
-    <GestureDetector gesture={swipe}>
+    <GestureDetector gesture={swipe} touchAction="pan-x">
       <View collapsable={false} style={isMain ? styles.main : styles.area}>
         <GestureDetector gesture={doubleTap}>
           {isMain ? (

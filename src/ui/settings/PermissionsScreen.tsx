@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { PermissionName } from '../../ports/permissions';
-import { isWorking, PERMISSIONS } from '../../runtime/permissions';
+import { isWorking, PERMISSION_NAMES } from '../../runtime/permissions';
 import { Note } from '../kit/Note';
 import { Page } from '../kit/Page';
 import { Row } from '../kit/Row';
@@ -8,8 +7,6 @@ import { Section } from '../kit/Section';
 import { LinkRow } from '../navigation/LinkRow';
 import { useLauncher } from '../useLauncher';
 import { PermissionRow } from './PermissionRow';
-
-export const PERMISSION_NAMES = Object.keys(PERMISSIONS) as readonly PermissionName[];
 
 export function PermissionsScreen(): ReactNode {
   const launcher = useLauncher();

@@ -5,7 +5,7 @@ import { groupsOf } from '../../runtime/apps/groups';
 import { MAX_PINS, pinsOf } from '../../runtime/apps/pins';
 import { addedShortcuts } from '../../runtime/apps/shortcuts';
 import { swipeUpEntryOf } from '../../runtime/apps/swipeUp';
-import { isWorking } from '../../runtime/permissions';
+import { isWorking, PERMISSION_NAMES } from '../../runtime/permissions';
 import { changeSetting, settingOf } from '../../runtime/settings';
 import { eachApp } from '../apps/candidates';
 import { SwitchRow } from '../kit/Choices';
@@ -18,7 +18,6 @@ import { ProRow } from '../pro/ProRow';
 import { WeeklySummaryRow } from '../usage/WeeklySummaryRow';
 import { useLauncher } from '../useLauncher';
 import { openAndroidSettings } from './openAndroidSettings';
-import { PERMISSION_NAMES } from './PermissionsScreen';
 import { engineNameOf } from './SearchEngineScreen';
 
 export function SettingsScreen(): ReactNode {
