@@ -51,13 +51,13 @@ function holdingLines(launcher: Launcher, apps: readonly AppKey[]): Line[] {
 export const allowCommands: readonly Command[] = [
   {
     name: 'allow',
-    summary: "let an app's notifications through at once",
+    summary: 'let an app notify at once',
     forms: [form([targets()], allow)],
     examples: ['allow whatsapp, telegram'],
   },
   {
     name: 'hold',
-    summary: "keep an app's notifications for the digest",
+    summary: "hold an app's notifications",
     forms: [form([targets()], hold)],
     examples: ['hold telegram'],
   },

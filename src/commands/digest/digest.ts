@@ -64,7 +64,7 @@ function removeTime(launcher: Launcher, minuteOfDay: number): void {
 export const digestCommands: readonly Command[] = [
   {
     name: 'digest',
-    summary: 'see held notifications, and choose when they come',
+    summary: 'see held notifications',
     forms: [
       form([], show),
       form([word('add'), timeOfDay], (launcher, _, minute) => addTime(launcher, minute)),
