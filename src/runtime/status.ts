@@ -18,9 +18,15 @@ export function statusOf(launcher: Launcher): Status {
   };
 }
 
-export function storageProblems({ store }: Launcher): Line[] {
+export function storageProblems({ store, ports }: Launcher): Line[] {
   if (store.problem) {
-    return [{ text: store.problem, hint: 'it is kept as it is, and apps still open' }];
+    // Android's page for this app is where to update it or clear its storage.
+    const onTap = (): boolean =>
+      ports.device.send({
+        action: 'android.settings.APPLICATION_DETAILS_SETTINGS',
+        uri: `package:${ports.apps.roles().self}`,
+      });
+    return [{ text: store.problem, hint: 'it is kept as it is, and apps still open', onTap }];
   }
   if (store.damagedCount === 0) return [];
   return [{ text: `${plural(store.damagedCount, 'damaged record')} set aside` }];

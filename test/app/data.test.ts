@@ -231,8 +231,9 @@ describe('reset', () => {
     ]);
   });
 
-  test('does not take Pro from someone who has paid', async () => {
+  test('does not take Pro from someone who has paid and is offline', async () => {
     const user = await settledIn();
+    await user.phone.set({ airplaneMode: true });
     await user.runAll('reset', 'reset');
     expect(await user.run('focus 25')).not.toContain('Pro feature');
   });
