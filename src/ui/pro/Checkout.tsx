@@ -18,10 +18,10 @@ import { useLauncher } from '../useLauncher';
 type Subscribed = Exclude<ProState, 'none'>;
 
 const EXPLANATIONS: Readonly<Record<Subscribed, string>> = {
-  active: 'it holds for 7 days without a connection',
-  unconfirmed: 'the store has not answered for 7 days; go online, then restore',
-  pending: 'Pro starts once Google Play has the payment',
-  suspended: 'resume it or mend the payment in Google Play',
+  active: 'try "focus 25" at the prompt',
+  unconfirmed: 'go online, then restore',
+  pending: 'Pro starts once it is paid',
+  suspended: 'resume it in Google Play',
 };
 
 /** The foot of the paywall: where things stand, and what to do next. */

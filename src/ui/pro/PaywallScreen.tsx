@@ -10,10 +10,10 @@ import { Checkout } from './Checkout';
 
 const FEATURES = [
   { label: 'focus', detail: 'only allowed apps, for up to 4 hours' },
-  { label: 'blocks', detail: 'close any app for up to 7 days' },
+  { label: 'blocks', detail: 'close apps for up to 7 days' },
   { label: 'detox', detail: 'up to 90 days, with no way out' },
   { label: 'schedules', detail: 'close apps at the same hours each day' },
-  { label: 'daily limits', detail: 'so many minutes or opens a day' },
+  { label: 'daily limits', detail: 'cap minutes or opens a day' },
 ];
 
 export function PaywallScreen(): ReactNode {
@@ -21,10 +21,10 @@ export function PaywallScreen(): ReactNode {
   useEffect(() => refreshPaywall(launcher), [launcher]);
   return (
     <Page title="Pro" testID="paywall" footer={<Checkout />}>
+      <Note>everything but these works without Pro</Note>
       {FEATURES.map((feature) => (
         <Row key={feature.label} {...feature} />
       ))}
-      <Note>everything else is free and works without Pro</Note>
       <Section title="subscription">
         <Row
           role="link"
