@@ -17,7 +17,12 @@ export function rankFirm<T extends Searchable>(
   query: string,
   text: string,
 ): Match<T>[] {
-  if (postings.length === 0) return [];
+  const first = postings[0];
+  if (!first) return [];
+  if (postings.length === 1 && !first.entry.item.hidden) {
+    return [{ item: first.entry.item, tier: tierOf(first.key, text) }];
+  }
+
   const typed = tidy(query);
   const graded: { match: Match<T>; grade: number }[] = [];
   postings.forEach(({ key, entry: { item } }) => {

@@ -1,7 +1,7 @@
 /** Most keystrokes leave none of these at the prompt, and so nothing to fold. */
 const FOLDABLE = /[^a-z0-9]/;
-const FOLDABLE_BUT_SPACE = /[^a-z0-9 ]/;
 const ASCII = /^[ -~]*$/;
+const ASCII_GAPS = /[ -/:-@[-`{-~]+/g;
 const ASCII_WORD = /[a-z0-9]+/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
@@ -70,7 +70,9 @@ export function fold(text: string): string {
 
 /** The folded text without its spaces, so that "F-Droid" and "fdroid" are the same. */
 export function compact(text: string): string {
-  return FOLDABLE_BUT_SPACE.test(text) ? wordsOf(text).join('') : text.replaceAll(' ', '');
+  if (!FOLDABLE.test(text)) return text;
+  const letters = text.toLowerCase().replace(ASCII_GAPS, '');
+  return letters === '' || FOLDABLE.test(letters) ? wordsOf(text).join('') : letters;
 }
 
 export function wordsOf(text: string): readonly string[] {

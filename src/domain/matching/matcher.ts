@@ -24,7 +24,7 @@ export function createMatcher<T extends Searchable>(
   const subsequences = new SubsequenceIndex(entries.filter(({ item }) => !item.hidden));
   // One or two letters begin so many keys that the index holds those in rank order.
   const byStart = new Map(
-    keys.starts().map((start) => [start, rankFirm(keys.startingWith(start), start, start)]),
+    [...keys.starts].map((start) => [start, rankFirm(keys.startingWith(start), start, start)]),
   );
 
   function rank(query: string, limit: number): Match<T>[] {
@@ -32,29 +32,35 @@ export function createMatcher<T extends Searchable>(
     if (text === '') return [];
 
     const firm = byStart.get(query) ?? rankFirm(keys.startingWith(text), query, text);
-    const matches = firm.slice(0, limit);
-    if (matches.length === limit) return matches;
+    const room = limit - firm.length;
+    if (room <= 0) return firm.slice(0, limit);
 
-    const loose = withSlips(subsequences.find(text, limit), keys.oneSlipFrom(text));
-    if (loose.length === 0) return matches;
-    const listed = firm.map(({ item }) => item);
-    loose.forEach(({ item }) => {
-      if (matches.length < limit && !listed.includes(item)) matches.push({ item, tier: 'loose' });
-    });
-    return matches;
+    const listed = firm.map(itemOf);
+    let loose = subsequences.find(text, room, listed);
+    const slips = keys.oneSlipFrom(text);
+    if (slips.length > 0) {
+      const slipped = likeliest(slips).filter(({ item }) => !listed.includes(item));
+      loose = union(loose, slipped)
+        .sort((a, b) => a.place - b.place)
+        .slice(0, room);
+    }
+    return firm.concat(loose.map(looseMatch));
   }
 
   return { rank, labels: new Map(entries.map(({ item, label }) => [item.label, label])) };
 }
 
 /** A slip in a later word counts only when no label or alias begins that way. */
-function withSlips<T extends Searchable>(
-  scattered: Entry<T>[],
-  slips: readonly Posting<T>[],
-): Entry<T>[] {
-  if (slips.length === 0) return scattered;
+function likeliest<T extends Searchable>(slips: readonly Posting<T>[]): Entry<T>[] {
   const shown = slips.filter(({ entry }) => !entry.item.hidden);
   const atStart = shown.filter(({ key }) => key.kind !== 'word');
-  const slipped = (atStart.length > 0 ? atStart : shown).map(({ entry }) => entry);
-  return union(scattered, slipped).sort((a, b) => a.place - b.place);
+  return (atStart.length > 0 ? atStart : shown).map(({ entry }) => entry);
+}
+
+function itemOf<T>({ item }: Match<T>): T {
+  return item;
+}
+
+function looseMatch<T>({ item }: Entry<T>): Match<T> {
+  return { item, tier: 'loose' };
 }

@@ -22,6 +22,11 @@ export function neighboursOf(letter: string): string {
   return NEIGHBOURS.get(letter) ?? '';
 }
 
+/** The text with the letter at `at` and the next one swapped. */
+export function swapAt(text: string, at: number): string {
+  return text.slice(0, at) + text.charAt(at + 1) + text.charAt(at) + text.slice(at + 2);
+}
+
 /** Whether `typed` would begin `text` but for one neighbouring key, or two letters swapped. */
 export function beginsWithSlip(text: string, typed: string): boolean {
   if (text.length < typed.length || text.startsWith(typed)) return false;

@@ -29,14 +29,14 @@ export class SubsequenceIndex<T> {
   }
 
   /** The first `limit` entries that match, in their order. */
-  find(text: string, limit: number): Entry<T>[] {
+  find(text: string, limit: number, except: readonly T[]): Entry<T>[] {
     const { entries, having } = this;
     const found: Entry<T>[] = [];
     // Three of the text's pairs leave few labels to be read.
     const last = text.length - 1;
-    const closing = pairAt(text, last);
-    const opening = last > 1 ? pairAt(text, 1) : closing;
-    const middle = last > 2 ? pairAt(text, (last + 1) >> 1) : closing;
+    const closing = pairOf(text, last - 1, last);
+    const opening = last > 1 ? pairOf(text, 0, 1) : closing;
+    const middle = last > 2 ? pairOf(text, (last - 1) >> 1, (last + 2) >> 1) : closing;
 
     for (let first = 0, row = 0; first < entries.length; first += BLOCK_SIZE, row += PAIR_COUNT) {
       let candidates =
@@ -45,9 +45,12 @@ export class SubsequenceIndex<T> {
         const offset = Math.clz32(candidates);
         candidates ^= TOP_BIT >>> offset;
         const entry = entries[first + offset];
-        if (entry && (holds(entry.label.text, text) || holds(entry.label.latinText, text))) {
-          if (found.push(entry) >= limit) return found;
-        }
+        if (!entry || except.includes(entry.item)) continue;
+        const { text: spelling, latinText } = entry.label;
+        const isMatch =
+          (spelling.length > last && holds(spelling, text)) ||
+          (latinText.length > last && holds(latinText, text));
+        if (isMatch && found.push(entry) >= limit) return found;
       }
     }
     return found;
@@ -69,15 +72,13 @@ export class SubsequenceIndex<T> {
   }
 }
 
-/** The letter at `at`, after the one before it. */
-function pairAt(text: string, at: number): number {
-  const earlier = at > 0 ? text.charCodeAt(at - 1) & LETTER_MASK : START;
-  return (earlier << LETTER_BITS) | (text.charCodeAt(at) & LETTER_MASK);
+function pairOf(text: string, earlierAt: number, laterAt: number): number {
+  const earlier = earlierAt < 0 ? START : text.charCodeAt(earlierAt) & LETTER_MASK;
+  return (earlier << LETTER_BITS) | (text.charCodeAt(laterAt) & LETTER_MASK);
 }
 
 function holds(spelling: string, text: string): boolean {
   const { length } = text;
-  if (spelling.length < length) return false;
   for (let at = 0, from = 0; at < length; at++) {
     from = spelling.indexOf(text.charAt(at), from) + 1;
     if (from === 0) return false;
