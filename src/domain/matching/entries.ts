@@ -1,4 +1,4 @@
-import { type PreparedLabel, prepareLabel } from './keys';
+import { aliasKey, type Key, type PreparedLabel, prepareLabel } from './keys';
 
 export interface Searchable {
   readonly label: string;
@@ -22,6 +22,8 @@ export interface Match<T> {
 export interface Entry<T> {
   readonly item: T;
   readonly label: PreparedLabel;
+  /** The label's, and the alias's. */
+  readonly keys: readonly Key[];
   /** Of two entries that match equally well, the one with the lower place ranks first. */
   readonly place: number;
 }
@@ -44,5 +46,8 @@ export function entriesOf<T extends Searchable>(
         a.label.written.length - b.label.written.length ||
         Number(a.label.text > b.label.text) - Number(a.label.text < b.label.text),
     )
-    .map(({ item, label }, place) => ({ item, label, place }));
+    .map(({ item, label }, place) => {
+      const keys = item.alias === null ? label.keys : [...label.keys, aliasKey(item.alias)];
+      return { item, label, keys, place };
+    });
 }

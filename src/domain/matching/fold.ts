@@ -1,6 +1,7 @@
 /** Most keystrokes leave none of these at the prompt, and so nothing to fold. */
 const FOLDABLE = /[^a-z0-9]/;
 const ASCII = /^[ -~]*$/;
+/** Spaces and punctuation. */
 const ASCII_GAPS = /[ -/:-@[-`{-~]+/g;
 const ASCII_WORD = /[a-z0-9]+/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;

@@ -1,5 +1,6 @@
-import type { Entry, Searchable } from './entries';
-import { aliasKey, type Key } from './keys';
+import { uniq } from 'es-toolkit/array';
+import type { Entry } from './entries';
+import type { Key } from './keys';
 import { beginsWithSlip, swapAt } from './slips';
 
 export interface Posting<T> {
@@ -15,19 +16,17 @@ const NONE: readonly never[] = [];
 const FIRST_LETTER = 0x000000ff;
 const FIRST_TWO = 0x0000ffff;
 const FIRST_THREE = 0x00ffffff;
-const THREE_OF_FOUR = [FIRST_THREE, 0x3f00ffff, 0x3fff00ff, 0x3fffff00];
+const THREE_OF_FOUR = [FIRST_THREE, 0xff00ffff, 0xffff00ff, 0xffffff00];
+const EVERY_MASK = [FIRST_LETTER, FIRST_TWO, ...THREE_OF_FOUR];
 
 /** Files keys under their first letters, so that a keystroke looks at few of them. */
-export class KeyIndex<T extends Searchable> {
+export class KeyIndex<T> {
   /** Every letter, and every pair of letters, that begins a key. */
   readonly starts = new Set<string>();
   private readonly shelves = new Map<number, Posting<T>[]>();
 
   constructor(entries: readonly Entry<T>[]) {
-    for (const entry of entries) {
-      for (const key of entry.label.keys) this.add({ key, entry });
-      if (entry.item.alias !== null) this.add({ key: aliasKey(entry.item.alias), entry });
-    }
+    entries.forEach((entry) => entry.keys.forEach((key) => this.add({ key, entry })));
   }
 
   /** The keys that begin with `text`, in the order of their entries. */
@@ -50,23 +49,24 @@ export class KeyIndex<T extends Searchable> {
   }
 
   private add(posting: Posting<T>): void {
-    const { text } = posting.key;
-    const opening = openingOf(text);
-    this.starts.add(text.slice(0, 1)).add(text.slice(0, 2));
-    this.file(opening & FIRST_LETTER, posting);
-    this.file(opening & FIRST_TWO, posting);
-    // A wrong key leaves three of the first four letters in place. A swap does not, so each is filed.
-    THREE_OF_FOUR.forEach((mask) => this.file(opening & mask, posting));
-    for (let at = 0; at < MIN_SLIP_LETTERS - 1; at++) {
-      this.file(openingOf(swapAt(text, at)) & FIRST_THREE, posting);
-    }
+    const { shelves, starts } = this;
+    const { text, shelfNames } = posting.key;
+    starts.add(text.slice(0, 1)).add(text.slice(0, 2));
+    shelfNames.forEach((name) => {
+      const shelf = shelves.get(name);
+      if (shelf) shelf.push(posting);
+      else shelves.set(name, [posting]);
+    });
   }
+}
 
-  private file(name: number, posting: Posting<T>): void {
-    const shelf = this.shelves.get(name);
-    if (!shelf) this.shelves.set(name, [posting]);
-    else if (shelf[shelf.length - 1] !== posting) shelf.push(posting);
-  }
+/** Where a key is filed: under its starts, and under what one slip leaves of its opening. */
+export function shelfNamesOf(text: string): number[] {
+  const opening = openingOf(text);
+  // A neighbouring key leaves three of four letters in place. A swap does not, so each is filed.
+  const inPlace = EVERY_MASK.map((mask) => opening & mask);
+  const swapped = [0, 1, 2].map((at) => openingOf(swapAt(text, at)) & FIRST_THREE);
+  return uniq(inPlace.concat(swapped));
 }
 
 /**

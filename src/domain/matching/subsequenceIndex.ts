@@ -20,15 +20,19 @@ export class SubsequenceIndex<T> {
   private readonly having: Int32Array;
 
   constructor(entries: readonly Entry<T>[]) {
-    this.entries = entries;
-    this.having = new Int32Array(Math.ceil(entries.length / BLOCK_SIZE) * PAIR_COUNT);
+    const having = new Int32Array(Math.ceil(entries.length / BLOCK_SIZE) * PAIR_COUNT);
     entries.forEach(({ label }, position) => {
-      this.markPairs(label.text, position);
-      this.markPairs(label.latinText, position);
+      const row = Math.floor(position / BLOCK_SIZE) * PAIR_COUNT;
+      const bit = TOP_BIT >>> (position % BLOCK_SIZE);
+      label.pairs.forEach((pair) => {
+        having[row + pair] = (having[row + pair] ?? 0) | bit;
+      });
     });
+    this.entries = entries;
+    this.having = having;
   }
 
-  /** The first `limit` entries that match, in their order. */
+  /** The first `limit` entries that match, in their order, passing over the items in `except`. */
   find(text: string, limit: number, except: readonly T[]): Entry<T>[] {
     const { entries, having } = this;
     const found: Entry<T>[] = [];
@@ -55,21 +59,18 @@ export class SubsequenceIndex<T> {
     }
     return found;
   }
+}
 
-  private markPairs(spelling: string, position: number): void {
-    const { having } = this;
-    const row = Math.floor(position / BLOCK_SIZE) * PAIR_COUNT;
-    const bit = TOP_BIT >>> (position % BLOCK_SIZE);
-    const seen = [START];
-    for (let at = 0; at < spelling.length; at++) {
-      const letter = spelling.charCodeAt(at) & LETTER_MASK;
-      seen.forEach((earlier) => {
-        const cell = row + ((earlier << LETTER_BITS) | letter);
-        having[cell] = (having[cell] ?? 0) | bit;
-      });
-      if (!seen.includes(letter)) seen.push(letter);
-    }
+/** Each letter of a spelling, after each different letter that comes before it. */
+export function pairsWithin(spelling: string): number[] {
+  const pairs: number[] = [];
+  const seen = [START];
+  for (let at = 0; at < spelling.length; at++) {
+    const letter = spelling.charCodeAt(at) & LETTER_MASK;
+    seen.forEach((earlier) => pairs.push((earlier << LETTER_BITS) | letter));
+    if (!seen.includes(letter)) seen.push(letter);
   }
+  return pairs;
 }
 
 function pairOf(text: string, earlierAt: number, laterAt: number): number {
