@@ -70,6 +70,8 @@ test('a hidden app is not suggested, but opens by its full name', async () => {
   expect(await user.run('apps hidden')).toEqual(['1 hidden app', 'Instagram']);
   await user.run('instagram');
   expect(user.front()).toBe(INSTAGRAM);
+  expect(user.rows('pin in')).not.toContain('pin Instagram');
+  expect(await user.run('pause insta 5')).toEqual(['5s pause before Instagram']);
   expect(await user.run('unhide ins')).toEqual(['unhid Instagram']);
 });
 

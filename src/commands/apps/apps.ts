@@ -1,7 +1,7 @@
 import { type Entry, isShortcut } from '../../domain/apps/entries';
 import { plural } from '../../domain/plural';
 import { allApps } from '../../runtime/apps/catalog';
-import { changeChoices, choicesOf } from '../../runtime/apps/choices';
+import { changeChoices, choicesOf, hiddenApps } from '../../runtime/apps/choices';
 import { showInfo, uninstall } from '../../runtime/apps/manage';
 import { pin, pinsOf, unpin } from '../../runtime/apps/pins';
 import { addedShortcuts } from '../../runtime/apps/shortcuts';
@@ -14,15 +14,16 @@ import { word } from '../params/param';
 import { appsOf, namesOf, type Target, targets } from '../params/targets';
 import { printEntries } from './lists';
 
-function appsWhere(launcher: Launcher, hidden: boolean): Entry[] {
-  return [...allApps(launcher), ...addedShortcuts(launcher)].filter(
-    ({ app }) => choicesOf(launcher, app).hidden === hidden,
+function listApps(launcher: Launcher): void {
+  const entries = [...allApps(launcher), ...addedShortcuts(launcher)].filter(
+    ({ app }) => !choicesOf(launcher, app).hidden,
   );
+  printEntries(launcher, plural(entries.length, 'app'), entries);
 }
 
-function list(launcher: Launcher, hidden: boolean): void {
-  const entries = appsWhere(launcher, hidden);
-  printEntries(launcher, plural(entries.length, hidden ? 'hidden app' : 'app'), entries);
+function listHidden(launcher: Launcher): void {
+  const entries = hiddenApps(launcher);
+  printEntries(launcher, plural(entries.length, 'hidden app'), entries);
 }
 
 function setHidden(launcher: Launcher, chosen: readonly Target[], hidden: boolean): void {
@@ -34,10 +35,7 @@ export const appCommands: readonly Command[] = [
   {
     name: 'apps',
     summary: 'list your apps',
-    forms: [
-      form([], (launcher) => list(launcher, false)),
-      form([word('hidden')], (launcher) => list(launcher, true)),
-    ],
+    forms: [form([], listApps), form([word('hidden')], listHidden)],
     examples: ['apps', 'apps hidden'],
   },
   {
@@ -71,7 +69,7 @@ export const appCommands: readonly Command[] = [
     summary: 'suggest a hidden app again',
     forms: [
       form(
-        [targets((launcher) => appsWhere(launcher, true).map(({ app }) => app))],
+        [targets((launcher) => hiddenApps(launcher).map(({ app }) => app))],
         (launcher, chosen) => setHidden(launcher, chosen, false),
       ),
     ],

@@ -49,7 +49,17 @@ export function sessionRows(launcher: Launcher, words: Words): AppRow[] {
       return best ? [{ ...best, text: length.reply.text, note: best.text, echoes: true, run }] : [];
     }
   }
-  return [];
+  return unitRows(launcher, words);
+}
+
+/** On the way to "insta 10m" the app stays in sight, and Enter adds the unit. */
+function unitRows(launcher: Launcher, words: Words): AppRow[] {
+  const minutes = `${words.slice(words.count - 1)}m`;
+  if (words.count < 2 || !/^\d{1,3}m$/.test(minutes)) return [];
+  const [best] = appRows(launcher, words.slice(0, words.count - 1));
+  if (!best || best.tier === 'loose') return [];
+  const completion = `${best.text} ${minutes}`;
+  return [{ ...best, text: `${completion} …`, completion, run: undefined }];
 }
 
 function toRow(launcher: Launcher, { entry, tier }: Found, typedName: string): AppRow {

@@ -1,4 +1,5 @@
 import { partition, uniqBy } from 'es-toolkit/array';
+import { isShortcut } from '../../domain/apps/entries';
 import { compact, fold } from '../../domain/matching/fold';
 import type { Launcher } from '../../runtime/core/context';
 import { contain } from '../../runtime/core/faults';
@@ -58,10 +59,13 @@ function rankRows(launcher: Launcher, line: string): Suggestion[] {
   const completions = completionRows(launcher, command, words, line !== line.trimEnd());
   const sameAsRow = completions.find((completion) => completion.text === row.text);
   const rows = [{ ...row, completion: row.completion ?? sameAsRow?.completion }, ...completions];
-  // A malformed command prints its usage, though it may read as a session: "block 2h".
-  const [ahead, behind] = partition([...firm, ...sessions], (app) =>
-    row.isComplete || sessions.includes(app) ? runsPastName(app, command.name) : true,
-  );
+  const isAhead = (app: AppRow): boolean => {
+    if (runsPastName(app, command.name)) return true;
+    if (row.isComplete || isShortcut(app.entry.target)) return false;
+    // "block 2h" lacks its apps, and is no session of Block Blast.
+    return firm.includes(app) || app.tier === 'whole';
+  };
+  const [ahead, behind] = partition([...firm, ...sessions], isAhead);
   return [...answers, ...ahead, ...rows, ...behind, ...guesses];
 }
 

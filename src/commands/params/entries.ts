@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { type Entry, isShortcut } from '../../domain/apps/entries';
 import { entryOfApp } from '../../runtime/apps/catalog';
+import { hiddenApps } from '../../runtime/apps/choices';
 import { type Found, findEntries } from '../../runtime/apps/search';
 import type { Launcher } from '../../runtime/core/context';
 import { type Param, type Reading, refused, type Value } from './param';
@@ -17,14 +18,17 @@ interface EntryOptions {
 
 /** An alias, a label or a unique prefix. Never a guess: only launching accepts a slip. */
 export function entry({ wholeApp, likely }: EntryOptions): Param<Entry> {
-  function fits(launcher: Launcher, text: string): Found[] {
-    const all = findEntries(launcher, text, MAX_FITS).filter(
+  function firmFits(launcher: Launcher, text: string, among?: readonly Entry[]): Found[] {
+    if (among?.length === 0) return [];
+    return findEntries(launcher, text, MAX_FITS, among).filter(
       (found) => found.tier !== 'loose' && !(wholeApp && isShortcut(found.entry.target)),
     );
+  }
+
+  function fits(launcher: Launcher, text: string): Found[] {
+    const all = firmFits(launcher, text);
     if (!likely || all.some(isExact)) return all;
-    const among = findEntries(launcher, text, MAX_FITS, likely(launcher)).filter(
-      (found) => found.tier !== 'loose',
-    );
+    const among = firmFits(launcher, text, likely(launcher));
     return among.length > 0 ? among : all;
   }
 
@@ -32,7 +36,9 @@ export function entry({ wholeApp, likely }: EntryOptions): Param<Entry> {
     usage: '<app>',
     maxWords: MAX_LABEL_WORDS,
     read(launcher, text): Reading<Entry> {
-      const found = fits(launcher, text);
+      const offered = fits(launcher, text);
+      // A hidden app is never offered, but can still be paused, counted and blocked.
+      const found = offered.length > 0 ? offered : firmFits(launcher, text, hiddenApps(launcher));
       const best = found.filter((fit) => isAsGood(fit, found[0] ?? fit)).map((fit) => fit.entry);
       const entries = wholeApp
         ? uniqBy(best, ({ app }) => app).map((icon) => entryOfApp(launcher, icon.app) ?? icon)

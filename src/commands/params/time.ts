@@ -26,7 +26,9 @@ export function duration(options: DurationOptions): Param<number> {
       const durationMs = parseDuration(text, bareUnitMs);
       if (durationMs === null) return MISMATCH;
       const checked = checkDuration(durationMs, minMs, maxMs);
-      return checked.ok ? value(durationMs, formatExactDuration(durationMs)) : refused(checked.reason);
+      return checked.ok
+        ? value(durationMs, formatExactDuration(durationMs))
+        : refused(checked.reason);
     },
     complete: (_, text) => startingWith(text, usual),
   };

@@ -1,12 +1,20 @@
 import { isEqual } from 'es-toolkit/predicate';
+import type { Entry } from '../../domain/apps/entries';
 import type { AppKey } from '../../domain/apps/keys';
 import type { Result } from '../../domain/result';
 import { type AppChoices, DEFAULT_CHOICES } from '../../store/schema/apps';
 import type { Launcher } from '../core/context';
 import { save } from '../core/save';
+import { entryOfApp } from './catalog';
 
 export function choicesOf(launcher: Launcher, app: AppKey): AppChoices {
   return launcher.store.tables.choices.get(app) ?? DEFAULT_CHOICES;
+}
+
+export function hiddenApps(launcher: Launcher): Entry[] {
+  return [...launcher.store.tables.choices.all()].flatMap(
+    ([app, { hidden }]) => (hidden && entryOfApp(launcher, app)) || [],
+  );
 }
 
 export function changeChoices(
