@@ -1,5 +1,6 @@
 import type { Row, Store as TinyStore, Value as TinyValue } from 'tinybase/store';
 import type { Table, TableDefinition, Value, ValueDefinition } from './definitions';
+import type { UndoLog } from './undo';
 
 /**
  * TinyBase copies on every read. Snapshots, by definition, make reads free and let callers tell
@@ -21,30 +22,34 @@ function snapshotOf<T>(
 export function tableInMemory(
   tiny: TinyStore,
   snapshots: Snapshots,
+  undoLog: UndoLog,
   name: string,
   definition: TableDefinition,
 ): Table<string, object> {
   const read = (): Map<string, object> =>
     new Map(tiny.getRowIds(name).map((id) => [id, tiny.getRow(name, id)]));
   const all = (): Map<string, object> => snapshotOf(snapshots, definition, read);
+  const put = (id: string, row: Row | null): unknown =>
+    row ? tiny.setRow(name, id, row) : tiny.delRow(name, id);
+  function write(id: string, row: Row | null): void {
+    const old = tiny.hasRow(name, id) ? tiny.getRow(name, id) : null;
+    undoLog.push(() => put(id, old));
+    put(id, row);
+    snapshots.delete(definition);
+  }
   return {
     all,
     get: (id) => all().get(id),
     ids: () => tiny.getRowIds(name),
-    set(id, row) {
-      tiny.setRow(name, definition.id.parse(id), definition.row.parse(row) as Row);
-      snapshots.delete(definition);
-    },
-    delete(id) {
-      tiny.delRow(name, id);
-      snapshots.delete(definition);
-    },
+    set: (id, row) => write(definition.id.parse(id), definition.row.parse(row) as Row),
+    delete: (id) => write(id, null),
   };
 }
 
 export function valueInMemory(
   tiny: TinyStore,
   snapshots: Snapshots,
+  undoLog: UndoLog,
   name: string,
   definition: ValueDefinition,
 ): Value<unknown> {
@@ -52,6 +57,8 @@ export function valueInMemory(
   return {
     get: () => snapshotOf(snapshots, definition, read),
     set(value) {
+      const old = tiny.getValue(name);
+      undoLog.push(() => (old === undefined ? tiny.delValue(name) : tiny.setValue(name, old)));
       tiny.setValue(name, definition.schema.parse(value) as TinyValue);
       snapshots.delete(definition);
     },

@@ -9,6 +9,7 @@ import { migrate } from './migrations';
 import { tableOnDisk } from './onDisk';
 import { type StoredRecord, setAside } from './records';
 import { TABLES, type Tables, VALUES, type Values } from './schema/schema';
+import { transact, type UndoLog } from './undo';
 import { changedRecords, everyRecord, type RecordIds, writeThrough } from './writeThrough';
 
 export interface Store {
@@ -40,6 +41,7 @@ interface StoreListener {
 export function openStore(openDatabase: () => Database, listener: StoreListener): Store {
   const tiny = createStore();
   const snapshots: Snapshots = new Map();
+  const undoLog: UndoLog = [];
   const opened = open(openDatabase, tiny);
   const database = opened.ok ? opened.value.database : null;
   let damaged = opened.ok ? opened.value.damaged : [];
@@ -56,7 +58,7 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
     isChanging = true;
     try {
       // Both transactions roll back when anything inside them throws.
-      tiny.transaction(() =>
+      transact(tiny, undoLog, () =>
         database.withTransactionSync(() => {
           setAside(database, damaged);
           change(database);
@@ -83,7 +85,7 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
     }
     isChanging = true;
     try {
-      tiny.transaction(() => {
+      transact(tiny, undoLog, () => {
         change();
         unsaved = changedRecords(tiny, unsaved);
       });
@@ -97,6 +99,8 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
   function erase(refill: () => void): Result {
     const erased = commit((database) => {
       database.execSync('DELETE FROM records; DELETE FROM damaged_records; DELETE FROM held');
+      const content = tiny.getContent();
+      undoLog.push(() => tiny.setContent(content));
       tiny.delTables().delValues();
       snapshots.clear();
       refill();
@@ -115,10 +119,10 @@ export function openStore(openDatabase: () => Database, listener: StoreListener)
     tables: mapValues(TABLES, (table: TableDefinition, name) =>
       table.onDisk
         ? tableOnDisk(database, name, table)
-        : tableInMemory(tiny, snapshots, name, table),
+        : tableInMemory(tiny, snapshots, undoLog, name, table),
     ) as unknown as Tables,
     values: mapValues(VALUES, (value: ValueDefinition, name) =>
-      valueInMemory(tiny, snapshots, name, value),
+      valueInMemory(tiny, snapshots, undoLog, name, value),
     ) as Values,
     database,
     problem: opened.ok ? null : opened.reason,
