@@ -42,10 +42,8 @@ export function launch(launcher: Launcher, wanted: Entry, options: LaunchOptions
   if (!openWith?.() && !open(launcher, entry))
     return print(launcher, `could not open ${entry.title}`);
   noteLaunched(launcher, entry);
-  launcher.store.record(() => {
-    launcher.store.values.lastLaunchedApp.set(app);
-    if (durationMs !== null) startSession(launcher, entry, durationMs);
-  });
+  launcher.store.record(() => launcher.store.values.lastLaunchedApp.set(app));
+  if (durationMs !== null) startSession(launcher, entry, durationMs);
   countLaunch(launcher, app, 'opened');
   launcher.reconcile();
 }

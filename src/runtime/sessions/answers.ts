@@ -5,11 +5,12 @@ import { entryById } from '../apps/catalog';
 import { launch } from '../apps/launch';
 import { whenAppsAreListed } from '../apps/reconcile';
 import type { Launcher } from '../core/context';
+import { ensurePass } from '../core/save';
 import { print } from '../prompt/output';
 import { isInFront } from '../screen/front';
 import { returnToPrompt } from '../screen/requests';
 import { reminderIdOf } from './reminder';
-import { endSession } from './sessions';
+import { endSession, savingProblems } from './sessions';
 
 /** "Close": the session is over, and the user is home. */
 export function closeSession(launcher: Launcher, app: AppKey): void {
@@ -24,6 +25,7 @@ export function extendSession(launcher: Launcher, app: AppKey): void {
   const session = sessions.get(app);
   const { steadyMs } = launcher.now();
   if (!session || session.endsAtSteadyMs > steadyMs) return;
+  ensurePass(launcher);
   launcher.store.record(() =>
     sessions.set(app, {
       ...session,
@@ -38,7 +40,11 @@ export function extendSession(launcher: Launcher, app: AppKey): void {
   whenAppsAreListed(launcher, () => {
     const entry = entryById(launcher, session.entry);
     if (!entry) return;
-    print(launcher, `${entry.title} extended by ${formatDuration(EXTENSION_MS)}`);
+    print(
+      launcher,
+      `${entry.title} extended by ${formatDuration(EXTENSION_MS)}`,
+      ...savingProblems(launcher),
+    );
     if (!isInFront(launcher, refOf(app).packageName)) launch(launcher, entry, { skipPause: true });
   });
 }

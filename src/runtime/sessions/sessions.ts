@@ -4,7 +4,7 @@ import type { Result } from '../../domain/result';
 import { formatDuration, formatTimeLeft } from '../../domain/time/format';
 import { mayShow, titleOf } from '../apps/catalog';
 import type { Launcher } from '../core/context';
-import { save } from '../core/save';
+import { ensurePass, save } from '../core/save';
 import { permissionLine } from '../permissions';
 import { type Line, print, type Status } from '../prompt/output';
 import { reminderIdOf } from './reminder';
@@ -12,6 +12,7 @@ import { reminderIdOf } from './reminder';
 /** Replaces the app's session, if it has one. The reminder comes even if this cannot be saved. */
 export function startSession(launcher: Launcher, entry: Entry, durationMs: number): void {
   const endsAtSteadyMs = launcher.now().steadyMs + durationMs;
+  ensurePass(launcher);
   launcher.store.record(() => {
     endSession(launcher, entry.app);
     launcher.store.tables.sessions.set(entry.app, {
@@ -25,6 +26,7 @@ export function startSession(launcher: Launcher, entry: Entry, durationMs: numbe
   print(
     launcher,
     `${entry.title} for ${formatDuration(durationMs)}`,
+    ...savingProblems(launcher),
     ...reminderProblems(launcher),
   );
 }
@@ -57,6 +59,12 @@ export function sessionStatus(launcher: Launcher): Status {
     return [{ text: `${title} ${left} left${session.state === 'extended' ? ', extended' : ''}` }];
   });
   return { running, problems: running.length > 0 ? reminderProblems(launcher) : [] };
+}
+
+export function savingProblems({ store }: Launcher): Line[] {
+  // An empty commit writes whatever a record could not.
+  const saved = store.commit(() => {});
+  return saved.ok ? [] : [{ text: saved.reason, hint: 'a restart would lose the reminder' }];
 }
 
 function reminderProblems(launcher: Launcher): Line[] {

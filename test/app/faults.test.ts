@@ -1,0 +1,61 @@
+import { MINUTE_MS } from '../../src/domain/time/units';
+import { digestTimes } from '../../src/runtime/digest/times';
+import { start } from '../support/start';
+import { INSTAGRAM, opens, sitOutCountdown, startPro, status } from './blocking/support';
+
+const NOT_SAVED = 'not saved: storage is full or failing';
+
+const reminders = ({ phone }) => phone.inspect.notices().map(({ title }) => title);
+
+describe('a failed save is undone whole', () => {
+  test('in a value that holds a list', async () => {
+    const user = await startPro({ expectFaults: true });
+    await user.run('digest add 18:00');
+    await user.phone.set({ diskFull: true });
+    expect(await user.run('digest add 13:00')).toEqual([NOT_SAVED]);
+    expect(digestTimes(user.launcher)).toEqual([{ minuteOfDay: 18 * 60, enabled: true }]);
+  });
+
+  test('in a row that holds a list', async () => {
+    const user = await startPro({ expectFaults: true });
+    await user.run('block instagram 2h');
+    await user.phone.set({ diskFull: true });
+    await user.run('unblock instagram');
+    await sitOutCountdown(user);
+    expect(user.output().at(-1)).toBe(NOT_SAVED);
+    expect(await opens(user, INSTAGRAM)).toBe(false);
+  });
+
+  test('in a reset', async () => {
+    const user = await startPro({ expectFaults: true });
+    await user.runAll('block instagram 2h', 'reset');
+    user.phone.faults.failWrite(2);
+    expect(await user.run('reset')).toEqual([NOT_SAVED]);
+    expect(status(user)).toEqual(['block 2h left (Instagram)']);
+  });
+});
+
+test('a session that reached the disk reminds on time, wherever the launcher is killed', async () => {
+  const user = await start({ granted: ['post', 'alarms'], expectFaults: true });
+  const { phone } = user;
+  const before = phone.inspect.snapshot();
+  for (let call = 1, wasKilled = true; wasKilled; call += 1) {
+    await phone.restore(before);
+    phone.faults.killAtCall(call);
+    await user.run('instagram 5m');
+    wasKilled = phone.faults.clear();
+    const isStored = Buffer.from(phone.inspect.databaseBytes()).includes('"running"');
+    await phone.advance(5 * MINUTE_MS);
+    expect(reminders(user)).toEqual(isStored ? ['5m up'] : []);
+  }
+  expect(reminders(user)).toEqual(['5m up']);
+});
+
+test('a session or an extension that cannot be saved says so, and still reminds', async () => {
+  const user = await start({ granted: ['post', 'alarms'], expectFaults: true });
+  await user.phone.set({ diskFull: true });
+  expect(await user.run('instagram 5m')).toEqual(['Instagram for 5m', NOT_SAVED]);
+  await user.phone.advance(5 * MINUTE_MS);
+  await user.phone.shade.tapNotice('5m up', '+5m');
+  expect(user.output().slice(-2)).toEqual(['Instagram extended by 5m', NOT_SAVED]);
+});
