@@ -6,7 +6,7 @@ import { PIN_EIGHT } from './support/pins';
 const WHOLE = { ratio: 0.99 };
 
 test.beforeEach(({ phone }) =>
-  phone.reset({ now: '2027-03-01T09:00', granted: ['post', 'alarms'] }),
+  phone.reset({ now: '2027-03-01T09:00', granted: ['post', 'alarms', 'usage'] }),
 );
 
 test('with the keyboard up, eight pins, a reply and empty space all fit', async ({
@@ -69,9 +69,7 @@ test('axe finds nothing on any page of Settings', async ({ page, phone, prompt, 
   test.slow();
   await prompt.run(PIN_EIGHT, 'alias ig instagram', 'group fun reddit', 'pause fun 5', 'settings');
   await expectAccessible(page);
-  const rows = launcher
-    .getByRole('button')
-    .filter({ hasNotText: /^<$|another launcher|permission needed/ });
+  const rows = launcher.getByRole('button').filter({ hasNotText: /^<$|another launcher/ });
   expect(await rows.count()).toBeGreaterThan(15);
   for (const row of await rows.all()) {
     await row.press('Enter');

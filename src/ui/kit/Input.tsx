@@ -42,5 +42,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: SPACE.tight,
     outlineStyle: 'solid',
     outlineWidth: 0,
+    _web: { _selection: { backgroundColor: theme.rule } },
   }),
 }));
