@@ -1,4 +1,4 @@
-import { type Entry, isShortcut } from '../../domain/apps/entries';
+import { isShortcut } from '../../domain/apps/entries';
 import { plural } from '../../domain/plural';
 import { allApps } from '../../runtime/apps/catalog';
 import { changeChoices, choicesOf, hiddenApps } from '../../runtime/apps/choices';
