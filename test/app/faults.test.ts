@@ -59,3 +59,15 @@ test('a session or an extension that cannot be saved says so, and still reminds'
   await user.phone.shade.tapNotice('5m up', '+5m');
   expect(user.output().slice(-2)).toEqual(['Instagram extended by 5m', NOT_SAVED]);
 });
+
+test('a service that comes back covers no call for a blocked app that was in front before', async () => {
+  const user = await startPro();
+  const { phone } = user;
+  await user.run('block instagram 5h');
+  await phone.system.disconnect('accessibility');
+  await phone.open(INSTAGRAM);
+  await phone.advance(70 * MINUTE_MS);
+  await phone.shade.ringCall('Ann');
+  await phone.system.connect('accessibility');
+  expect(user.front()).toBe('com.google.android.dialer');
+});

@@ -63,6 +63,12 @@ function follow(launcher: Launcher, signal: Signal): void {
     case 'launcherPaused':
       if (front.kind === 'launcher') arrive(launcher, { kind: 'unknown' });
       break;
+    case 'service':
+      // While the service was away the user may have moved on, perhaps to a call.
+      if (signal.service === 'accessibility' && signal.connected && front.kind === 'app') {
+        arrive(launcher, { kind: 'unknown' });
+      }
+      break;
     case 'unlock':
       arrive(launcher, front);
       break;
