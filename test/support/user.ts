@@ -13,10 +13,10 @@ export class User {
   readonly phone: SimulatedPhone<Launcher>;
   private waits: { leftMs: number; resolve: () => void }[] = [];
 
-  constructor(sql: SqlJsStatic) {
+  constructor(sql: SqlJsStatic, start = createLauncher) {
     this.phone = new SimulatedPhone({
       sql,
-      start: createLauncher,
+      start,
       afterReset: finishOnboarding,
       // Waits within a wake pass at once. Countdowns and timeouts wait for `waitSeconds`.
       delay: (leftMs) =>
