@@ -3,7 +3,6 @@ import type * as Iap from 'expo-iap';
 import type { Offer, Purchase } from '../domain/entitlement/facts';
 import { SECOND_MS } from '../domain/time/units';
 import type { BillingPort, PurchaseUpdate } from '../ports/billing';
-import { codeOf } from './errors';
 
 /** Play may never answer. This is shorter than a wake, after which timers stop. */
 const ANSWER_WITHIN_MS = 7 * SECOND_MS;
@@ -77,7 +76,7 @@ export function createBilling(loadIap: () => Promise<typeof Iap>): BillingPort {
 }
 
 function hasCode(error: unknown, code: `${Iap.ErrorCode}`): boolean {
-  return codeOf(error) === code;
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
 }
 
 async function fetchOffer(iap: typeof Iap, productId: string): Promise<Offer | null> {

@@ -25,6 +25,7 @@ export function createAndroidPorts(wakeTask: WakeTask): Ports {
     LauncherApps: requireNativeModule('LauncherApps'),
     LauncherClock: requireNativeModule('LauncherClock'),
     LauncherDevice: requireNativeModule('LauncherDevice'),
+    LauncherFiles: requireNativeModule('LauncherFiles'),
     LauncherNotices: requireNativeModule('LauncherNotices'),
     LauncherPermissions: requireNativeModule('LauncherPermissions'),
     LauncherScreen: requireNativeModule('LauncherScreen'),
@@ -48,7 +49,7 @@ export function createAndroidPorts(wakeTask: WakeTask): Ports {
     shade: native.LauncherShade,
     usage: native.LauncherUsage,
     billing: createBilling(() => import('expo-iap')),
-    files: createFiles(() => import('expo-file-system')),
+    files: createFiles(native.LauncherFiles, () => import('expo-file-system')),
     openDatabase: () => openDatabaseSync('launcher.db'),
 
     clock: {

@@ -56,16 +56,6 @@ describe('Kotlin and TypeScript agree on', () => {
     const asked = captures(read('src/android/ports.ts'), /(\w+): requireNativeModule\('\1'\)/g);
     expect(new Set(asked)).toEqual(new Set(Object.keys(kotlin.modules())));
   });
-
-  test('each error code, which Expo derives from the name of an exception', () => {
-    const native = kotlin.code + codeIn('node_modules/expo-file-system/android/src/main', '.kt');
-    const thrown = captures(native, /throw (\w+)Exception\(/g).map(
-      (name) => `ERR_${name.replace(/\B[A-Z]/g, '_$&').toUpperCase()}`,
-    );
-    const awaited = captures(codeIn('src/android', '.ts'), /'(ERR_\w+)'/g);
-    expect(awaited).not.toEqual([]);
-    expect(thrown).toEqual(expect.arrayContaining(awaited));
-  });
 });
 
 describe('the manifests', () => {

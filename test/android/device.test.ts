@@ -64,30 +64,53 @@ describe('voice', () => {
 });
 
 describe('files', () => {
-  const saveInto = (pickDirectoryAsync) =>
-    createFiles(async () => ({ Directory: { pickDirectoryAsync } })).save('a.json', '{}');
-  const pick = (result) =>
-    createFiles(async () => ({ File: { pickFileAsync: async () => ({ result }) } })).pick();
+  const URI = 'content://downloads/document/7';
 
-  test('are saved in the chosen folder', async () => {
-    const written = [];
-    const createFile = (name, type) => ({ write: (text) => written.push([name, type, text]) });
-    expect(await saveInto(async () => ({ createFile }))).toBe(true);
-    expect(written).toEqual([['a.json', 'application/json', '{}']]);
+  /** Like Android's, this document keeps whatever a write does not cover. */
+  function choosing(document) {
+    const asked = [];
+    const picker = async (...request) => {
+      asked.push(request);
+      return document && URI;
+    };
+    function File(uri) {
+      expect(uri).toBe(URI);
+      return {
+        size: document.text.length,
+        text: async () => document.text,
+        write(text) {
+          if (document.isReadOnly) throw new Error('read-only');
+          document.text = text + document.text.slice(text.length);
+        },
+        open(mode) {
+          if (mode === 'wt') document.text = '';
+          return { close() {} };
+        },
+      };
+    }
+    const library = async () => ({ File, FileMode: { Truncate: 'wt' } });
+    return { asked, files: createFiles({ createDocument: picker, openDocument: picker }, library) };
+  }
+
+  test.each(['', '{"a longer":"export"}'])('a save replaces all of %j', async (text) => {
+    const document = { text };
+    const { asked, files } = choosing(document);
+    expect(await files.save('a.json', '{}')).toBe(true);
+    expect(asked).toEqual([['application/json', 'a.json']]);
+    expect(document.text).toBe('{}');
   });
 
   test('a cancelled save is false, and a failed one rejects', async () => {
-    const failWith = (code) =>
-      saveInto(() => Promise.reject(Object.assign(new Error(code), { code })));
-    expect(await failWith('ERR_PICKER_CANCELLED')).toBe(false);
-    await expect(failWith('ERR_UNABLE_TO_CREATE')).rejects.toThrow('ERR_UNABLE_TO_CREATE');
+    expect(await choosing(null).files.save('a.json', '{}')).toBe(false);
+    const { files } = choosing({ text: '', isReadOnly: true });
+    await expect(files.save('a.json', '{}')).rejects.toThrow('read-only');
   });
 
   test('a picked file tells its size before it is read', async () => {
-    let reads = 0;
-    const file = await pick({ size: 9, text: async () => `read ${++reads}` });
-    expect([file.sizeBytes, reads]).toEqual([9, 0]);
-    expect(await file.text()).toBe('read 1');
-    expect(await pick(null)).toBeNull();
+    const document = { text: 'at first' };
+    const file = await choosing(document).files.pick();
+    document.text = 'when read';
+    expect([file.sizeBytes, await file.text()]).toEqual([8, 'when read']);
+    expect(await choosing(null).files.pick()).toBeNull();
   });
 });
