@@ -39,6 +39,8 @@ export function Touchable({
     <Pressable
       ref={view}
       role="button"
+      // On Android, phones included, this is how a view asks for focus: `focus()` serves only inputs.
+      hasTVPreferredFocus={autoFocus}
       onPointerDown={({ nativeEvent }) => {
         pointerDownY.current = nativeEvent.pageY;
       }}

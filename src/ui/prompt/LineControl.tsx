@@ -21,7 +21,7 @@ export const LineControl = memo(function LineControl({ hasText, onClear }: Props
       onPress={hasText ? onClear : () => attempt(launcher, () => listen(launcher))}
       style={styles.control}
     >
-      <Text size="small" tone="dim">
+      <Text size={hasText ? 'body' : 'small'} tone="dim">
         {hasText ? '×' : 'mic'}
       </Text>
     </Touchable>

@@ -93,8 +93,7 @@ function Items(
 }
 
 const styles = StyleSheet.create({
-  // The spare height of its touch target parts an echo from the exchange before.
-  echo: { justifyContent: 'flex-end', paddingHorizontal: SPACE.gutter },
+  echo: { justifyContent: 'flex-end', paddingTop: SPACE.gutter, paddingHorizontal: SPACE.gutter },
   words: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,7 +8,7 @@ import { earlierLines } from '../../runtime/prompt/output';
 import { Input } from '../kit/Input';
 import { Text } from '../kit/Text';
 import { useBack } from '../kit/useBack';
-import { SPACE } from '../theme/metrics';
+import { SPACE, TOUCH_DP } from '../theme/metrics';
 import { useTextScale } from '../theme/textScale';
 import { useLauncher } from '../useLauncher';
 import { Cursor } from './Cursor';
@@ -85,6 +85,7 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
   return (
     <>
       <Shown when={rows.length === 0}>{children}</Shown>
+      {rows.length > 0 && rows.length >= maxSuggestions - 1 ? <View style={styles.filler} /> : null}
       <Suggestions
         rows={rows}
         onChoose={(row) => fill(choose(launcher, text, row))}
@@ -120,6 +121,8 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
 }
 
 const styles = StyleSheet.create((theme) => ({
+  // Takes the last of the output's room, where only a sliver of a line would show.
+  filler: { height: TOUCH_DP * 2, flexShrink: 100 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

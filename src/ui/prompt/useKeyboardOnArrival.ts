@@ -23,8 +23,8 @@ export function useKeyboardOnArrival(input: RefObject<TextInput | null>): void {
 
   useEffect(() => {
     if (isWanted) raiseKeyboard(input.current);
-    else if (!isShown) input.current?.blur();
-  }, [input, isShown, isWanted, arrival]);
+    else input.current?.blur();
+  }, [input, isWanted, arrival]);
 
   // After the home gesture Android ignores the request until the window has focus, and at times then.
   useEffect(() => {
