@@ -16,12 +16,12 @@ async function showApp(options) {
   await settle();
   return {
     user,
-    async run(line) {
+    run: async (line) => {
       fireEvent.changeText(screen.getByTestId('prompt'), line);
       fireEvent(screen.getByTestId('prompt'), 'submitEditing', { nativeEvent: { text: line } });
       await settle();
     },
-    async press(name) {
+    press: async (name) => {
       fireEvent.press(screen.getByRole('button', { name }));
       await settle();
     },
