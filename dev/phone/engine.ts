@@ -32,6 +32,7 @@ export class Engine<App = unknown> {
   android: Android;
   private readonly host: Host;
   private running: { readonly process: Process; readonly app: App } | null = null;
+  private passing = Promise.resolve();
   private wakeRequested = false;
   private wakesWithoutRest = 0;
   private readonly crashes: unknown[] = [];
@@ -78,23 +79,11 @@ export class Engine<App = unknown> {
     return value;
   }
 
-  async passTime(durationMs: number): Promise<void> {
-    if (!Number.isFinite(durationMs) || durationMs < 0) {
-      throw new Error(`Cannot advance by ${durationMs}`);
-    }
-    const { android } = this;
-    const untilMs = android.clock.trueMs() + durationMs;
-    for (;;) {
-      await this.quieten();
-      if (!android.process) {
-        // Given any time at all, Android restarts a process whose services it had bound.
-        android.permissions.bindServices();
-        await this.quieten();
-      }
-      const ringsAtMs = android.alarm.ringsAtMs();
-      android.clock.passUntil(Math.min(ringsAtMs, untilMs));
-      if (ringsAtMs > untilMs || android !== this.android) return;
-    }
+  /** Stretches asked for together pass one after another, so that they add up. */
+  passTime(durationMs: number): Promise<void> {
+    const pass = (): Promise<void> => this.ringAlarmsThrough(durationMs);
+    this.passing = this.passing.then(pass, pass);
+    return this.passing;
   }
 
   /** Lets the launcher work until only the outside world could move it. True if it was woken. */
@@ -115,6 +104,25 @@ export class Engine<App = unknown> {
     this.wakesWithoutRest = 0;
     if (this.crashes.length > 0) throw this.crashes.splice(0)[0];
     return state.wakes !== wakesAtStart;
+  }
+
+  private async ringAlarmsThrough(durationMs: number): Promise<void> {
+    if (!Number.isFinite(durationMs) || durationMs < 0) {
+      throw new Error(`Cannot advance by ${durationMs}`);
+    }
+    const { android } = this;
+    const untilMs = android.clock.trueMs() + durationMs;
+    for (;;) {
+      await this.quieten();
+      if (!android.process) {
+        // Given any time at all, Android restarts a process whose services it had bound.
+        android.permissions.bindServices();
+        await this.quieten();
+      }
+      const ringsAtMs = android.alarm.ringsAtMs();
+      android.clock.passUntil(Math.min(ringsAtMs, untilMs));
+      if (ringsAtMs > untilMs || android !== this.android) return;
+    }
   }
 
   /** Countdowns and timeouts last a second or more, and nothing waits for those. */

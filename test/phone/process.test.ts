@@ -141,3 +141,10 @@ test('a damaged database file cannot be queried, and keeps its bytes', async () 
   expect([...phone.inspect.databaseBytes()]).toEqual([...damaged]);
   expect(query).toThrow('not a database');
 });
+
+test('advances that overlap add up', async () => {
+  const { phone } = await probedPhone();
+  const fromMs = phone.inspect.wallMs();
+  await Promise.all([phone.advance(MINUTE_MS), phone.advance(MINUTE_MS)]);
+  expect(phone.inspect.wallMs() - fromMs).toBe(2 * MINUTE_MS);
+});
