@@ -1,37 +1,34 @@
+/* Prefixed, because Unistyles puts the launcher's theme on :root too. */
 :root {
-  --ground: #e9ebee;
-  --surface: #ffffff;
-  --line: #c9ced6;
-  --edge: #7d8694;
-  --text: #171a1f;
-  --dim: #515966;
-  --accent: #1c4fd8;
-  --on-accent: #ffffff;
-  --sans: system-ui, sans-serif;
-  --mono: JetBrainsMono_400Regular, monospace;
+  --page-ground: #e9ebee;
+  --page-surface: #ffffff;
+  --page-line: #c9ced6;
+  --page-edge: #7d8694;
+  --page-text: #171a1f;
+  --page-dim: #515966;
+  --page-accent: #1c4fd8;
+  --page-on-accent: #ffffff;
+  --page-sans: system-ui, sans-serif;
+  --page-mono: JetBrainsMono_400Regular, monospace;
 }
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --ground: #181b20;
-    --surface: #242830;
-    --line: #383e49;
-    --edge: #737d8c;
-    --text: #e8eaee;
-    --dim: #a6aebb;
-    --accent: #93b4ff;
-    --on-accent: #0d1526;
+    --page-ground: #181b20;
+    --page-surface: #242830;
+    --page-line: #383e49;
+    --page-edge: #737d8c;
+    --page-text: #e8eaee;
+    --page-dim: #a6aebb;
+    --page-accent: #93b4ff;
+    --page-on-accent: #0d1526;
   }
 }
 
 body {
-  margin: 0;
-}
-
-/* The launcher paints the body in its own theme, taking it for its window. */
-#root {
   min-height: 100dvh;
-  background: var(--ground);
+  margin: 0;
+  background: var(--page-ground);
 }
 
 .page {

@@ -60,7 +60,7 @@
   box-sizing: border-box;
   background: #16181c;
   color: #e8eaee;
-  font: 14px / 1.4 var(--sans);
+  font: 14px / 1.4 var(--page-sans);
 }
 
 :where(.system) button {
@@ -181,7 +181,7 @@
 }
 
 .placeholder code {
-  font: 12px / 1.5 var(--mono);
+  font: 12px / 1.5 var(--page-mono);
 }
 
 .lock-screen {

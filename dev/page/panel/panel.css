@@ -1,8 +1,8 @@
 .panel {
   flex: 1 1 340px;
   max-width: 640px;
-  color: var(--text);
-  font: 14px / 1.45 var(--sans);
+  color: var(--page-text);
+  font: 14px / 1.45 var(--page-sans);
   container-type: inline-size;
 }
 
@@ -12,24 +12,24 @@
 }
 
 .panel :focus-visible {
-  outline: 2px solid var(--accent);
+  outline: 2px solid var(--page-accent);
   outline-offset: 1px;
 }
 
 .panel h1 {
   margin: 0 0 4px;
-  font: 22px / 1.3 var(--mono);
+  font: 22px / 1.3 var(--page-mono);
 }
 
 .panel p {
   margin: 0;
-  color: var(--dim);
+  color: var(--page-dim);
 }
 
 :where(.panel) :is(button, input, select) {
   min-height: 34px;
-  color: var(--text);
-  font: 14px / 1.2 var(--sans);
+  color: var(--page-text);
+  font: 14px / 1.2 var(--page-sans);
 }
 
 .panel button:enabled {
@@ -50,13 +50,13 @@
 .facts dt,
 .field,
 .group p {
-  color: var(--dim);
+  color: var(--page-dim);
   font-size: 12px;
 }
 
 .facts dd {
   margin: 0;
-  font-family: var(--mono);
+  font-family: var(--page-mono);
   overflow-wrap: anywhere;
 }
 
@@ -71,19 +71,19 @@
   padding: 0;
   border: 0;
   background: none;
-  color: var(--dim);
+  color: var(--page-dim);
 }
 
 .tabs [aria-current="true"] {
-  box-shadow: 0 2px 0 var(--accent);
-  color: var(--text);
+  box-shadow: 0 2px 0 var(--page-accent);
+  color: var(--page-text);
 }
 
 .group {
   display: grid;
   gap: 8px 16px;
   padding: 16px 0;
-  border-top: 1px solid var(--line);
+  border-top: 1px solid var(--page-line);
 }
 
 .group h2 {
@@ -108,18 +108,18 @@
 .field input,
 .field select {
   padding: 0 12px;
-  border: 1px solid var(--edge);
+  border: 1px solid var(--page-edge);
   border-radius: 6px;
-  background: var(--surface);
+  background: var(--page-surface);
 }
 
 .action:enabled:hover {
-  border-color: var(--accent);
+  border-color: var(--page-accent);
 }
 
 .action:enabled:active {
-  background: var(--accent);
-  color: var(--on-accent);
+  background: var(--page-accent);
+  color: var(--page-on-accent);
 }
 
 .action:disabled {
@@ -141,7 +141,7 @@
 
 .field [type="range"] {
   padding: 0;
-  accent-color: var(--accent);
+  accent-color: var(--page-accent);
 }
 
 .switch {
@@ -166,11 +166,12 @@
   height: 18px;
   border-radius: 9px;
   background:
-    radial-gradient(circle, var(--surface) 6px, transparent 7px) left / 18px no-repeat var(--edge);
+    radial-gradient(circle, var(--page-surface) 6px, transparent 7px) left / 18px no-repeat
+    var(--page-edge);
 }
 
 .switch[aria-checked="true"]::before {
-  background-color: var(--accent);
+  background-color: var(--page-accent);
   background-position: right;
 }
 
