@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '../domain/time/units';
 import { reconcileApps } from './apps/reconcile';
+import { reconcileRanking } from './apps/search';
 import { reconcileShortcutRequests } from './apps/shortcuts';
-import { reconcileClock } from './core/clock';
+import { forgetZone, reconcileClock } from './core/clock';
 import {
   FREQUENT_SIGNALS,
   type Launcher,
@@ -32,6 +33,7 @@ const STEPS: readonly (readonly [name: string, step: Step])[] = [
   ['screen time', reconcileUsage],
   ['Pro', reconcileEntitlement],
   ['clock', reconcileClock],
+  ['ranking', reconcileRanking],
 ];
 
 /** A step that failed cannot say what it waits for, so it gets every chance to run again. */
@@ -40,6 +42,7 @@ const AFTER_FAULT_MS = 5 * MINUTE_MS;
 export function runPass(launcher: Launcher, isFirst: boolean): void {
   const signals = launcher.ports.signals.take();
   const kinds = new Set(signals.map((signal) => signal.kind));
+  forgetZone(launcher);
   const now = launcher.now();
   const pass: Pass = {
     now,

@@ -7,7 +7,7 @@ import { isPaused } from '../../runtime/apps/profiles';
 import { type Found, findEntries } from '../../runtime/apps/search';
 import type { Launcher } from '../../runtime/core/context';
 import { print } from '../../runtime/prompt/output';
-import { blockNote } from '../../runtime/restrictions/gate';
+import { blockNotes } from '../../runtime/restrictions/gate';
 import { duration } from '../params/time';
 import { MAX_SUGGESTIONS, type Suggestion } from './suggestion';
 import type { Words } from './words';
@@ -22,8 +22,9 @@ export interface AppRow extends Suggestion {
 }
 
 export function appRows(launcher: Launcher, text: string): AppRow[] {
+  const blockNoteOn = blockNotes(launcher);
   return findEntries(launcher, text, MAX_SUGGESTIONS - 1).map((found) =>
-    toRow(launcher, found, text),
+    toRow(launcher, found, text, blockNoteOn(found.entry.app)),
   );
 }
 
@@ -62,10 +63,15 @@ function unitRows(launcher: Launcher, words: Words): AppRow[] {
   return [{ ...best, text: `${completion} …`, completion, run: undefined }];
 }
 
-function toRow(launcher: Launcher, { entry, tier }: Found, typedName: string): AppRow {
+function toRow(
+  launcher: Launcher,
+  { entry, tier }: Found,
+  typedName: string,
+  blockNote: string | null,
+): AppRow {
   return {
     text: entry.title,
-    note: noteOn(launcher, entry),
+    note: blockNote ?? noteOn(launcher, entry),
     completion: `${entry.title} `,
     entry,
     entries: [entry],
@@ -75,10 +81,8 @@ function toRow(launcher: Launcher, { entry, tier }: Found, typedName: string): A
   };
 }
 
-/** Whatever will stand between Enter and the app. */
+/** Whatever else will stand between Enter and the app. */
 function noteOn(launcher: Launcher, entry: Entry): string | undefined {
-  const blocked = blockNote(launcher, entry.app);
-  if (blocked) return blocked;
   if (isPaused(launcher, entry)) return 'work apps are paused';
   const { pauseSeconds } = choicesOf(launcher, entry.app);
   return pauseSeconds > 0 ? `${pauseSeconds}s pause` : undefined;

@@ -4,6 +4,7 @@ import type { AppKey } from '../../domain/apps/keys';
 import type { Result } from '../../domain/result';
 import { type AppChoices, DEFAULT_CHOICES } from '../../store/schema/apps';
 import type { Launcher } from '../core/context';
+import { derived, keptIfEqual } from '../core/memory';
 import { save } from '../core/save';
 import { entryOfApp } from './catalog';
 
@@ -11,10 +12,18 @@ export function choicesOf(launcher: Launcher, app: AppKey): AppChoices {
   return launcher.store.tables.choices.get(app) ?? DEFAULT_CHOICES;
 }
 
+/** The same set until it changes, whatever happens to other choices. */
+export const hiddenKeysOf: (launcher: Launcher) => ReadonlySet<AppKey> = derived(
+  (launcher) => [launcher.store.tables.choices.all()],
+  ([choices], _, previous: ReadonlySet<AppKey> | undefined): ReadonlySet<AppKey> =>
+    keptIfEqual(
+      previous,
+      new Set([...choices].flatMap(([app, { hidden }]) => (hidden ? app : []))),
+    ),
+);
+
 export function hiddenApps(launcher: Launcher): Entry[] {
-  return [...launcher.store.tables.choices.all()].flatMap(
-    ([app, { hidden }]) => (hidden && entryOfApp(launcher, app)) || [],
-  );
+  return [...hiddenKeysOf(launcher)].flatMap((app) => entryOfApp(launcher, app) ?? []);
 }
 
 export function changeChoices(

@@ -1,7 +1,7 @@
-import { range } from 'es-toolkit/math';
 import type { AppKey } from '../../domain/apps/keys';
 import { dateKeyOf, localTime } from '../../domain/time/local';
 import { HOUR_MS } from '../../domain/time/units';
+import { daysUpTo, todayOf } from '../../domain/usage/days';
 import type { Launcher } from '../core/context';
 import { derived, memory } from '../core/memory';
 
@@ -13,8 +13,9 @@ const writes = memory(() => ({ count: 0 }));
 
 export function countLaunch(launcher: Launcher, app: AppKey, outcome: Outcome): void {
   const { launchDays } = launcher.store.tables;
-  const today = dateDaysAgo(launcher, 0);
-  const oldest = dateDaysAgo(launcher, DAYS_KEPT - 1);
+  const now = launcher.now();
+  const today = todayOf(now);
+  const oldest = dateKeyOf(localTime(now.wallMs, now.zone).minus({ days: DAYS_KEPT - 1 }));
   launcher.store.commit(() => {
     const day = launchDays.get(today) ?? { opened: {}, backedOut: {} };
     const counts = { ...day[outcome], [app]: (day[outcome][app] ?? 0) + 1 };
@@ -36,8 +37,9 @@ export function launchCounts(
   days: number,
 ): ReadonlyMap<AppKey, number> {
   const totals = new Map<AppKey, number>();
-  for (const daysAgo of range(days)) {
-    const day = launcher.store.tables.launchDays.get(dateDaysAgo(launcher, daysAgo));
+  const { wallMs, zone } = launcher.now();
+  for (const date of daysUpTo(localTime(wallMs, zone), days)) {
+    const day = launcher.store.tables.launchDays.get(dateKeyOf(date));
     for (const [app, count] of Object.entries(day?.[outcome] ?? {}) as [AppKey, number][]) {
       totals.set(app, (totals.get(app) ?? 0) + count);
     }
@@ -50,8 +52,3 @@ export const launchesThisWeek: (launcher: Launcher) => ReadonlyMap<AppKey, numbe
   (launcher) => [writes(launcher).count, Math.floor(launcher.ports.clock.read().wallMs / HOUR_MS)],
   (_, launcher) => launchCounts(launcher, 'opened', DAYS_KEPT),
 );
-
-function dateDaysAgo(launcher: Launcher, days: number): string {
-  const { wallMs, zone } = launcher.now();
-  return dateKeyOf(localTime(wallMs, zone).minus({ days }));
-}

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { type Entry, isShortcut, PROFILE_MARKS } from '../../domain/apps/entries';
 import { PROFILE_KINDS } from '../../domain/apps/facts';
 import {
@@ -8,9 +9,13 @@ import {
 } from '../../domain/matching/matcher';
 import type { Launcher } from '../core/context';
 import { derived } from '../core/memory';
+import { frontOf } from '../screen/front';
+import { overlayOf } from '../screen/overlay';
 import { opensThisWeek } from '../usage/opens';
+import { isReadingUsage } from '../usage/read';
 import { aliasesOf } from './aliases';
 import { allEntries } from './catalog';
+import { hiddenKeysOf } from './choices';
 import { launchesThisWeek } from './launchCounts';
 
 export interface Found {
@@ -26,12 +31,12 @@ const matcherOf = derived(
   (launcher) => [
     allEntries(launcher),
     aliasesOf(launcher),
-    launcher.store.tables.choices.all(),
+    hiddenKeysOf(launcher),
     opensThisWeek(launcher),
     launchesThisWeek(launcher),
   ],
   (
-    [entries, aliases, choices, opens, launches],
+    [entries, aliases, hidden, opens, launches],
     _,
     previous: Matcher<Candidate> | undefined,
   ): Matcher<Candidate> => {
@@ -39,11 +44,36 @@ const matcherOf = derived(
     const opensOf = ({ app, packageName, profileKind }: Entry): number =>
       (opens && profileKind === 'personal' ? opens.get(packageName) : launches.get(app)) ?? 0;
     const candidates = entries.map((entry) =>
-      toCandidate(entry, aliases, opensOf(entry), choices.get(entry.app)?.hidden),
+      toCandidate(entry, aliases, opensOf(entry), hidden.has(entry.app)),
     );
     return createMatcher(candidates, previous);
   },
 );
+
+/** A line may search a few short lists, and searches the same ones with its next keystroke. */
+const SHORTLISTS_KEPT = 4;
+
+const shortlistsOf = derived(
+  (launcher) => [aliasesOf(launcher)],
+  (): { entries: readonly Entry[]; matcher: Matcher<Candidate> }[] => [],
+);
+
+function matcherAmong(launcher: Launcher, entries: readonly Entry[]): Matcher<Candidate> {
+  const shortlists = shortlistsOf(launcher);
+  const known = shortlists.find((shortlist) => isEqual(shortlist.entries, entries));
+  if (known) return known.matcher;
+  const aliases = aliasesOf(launcher);
+  const candidates = entries.map((entry) => toCandidate(entry, aliases));
+  const matcher = createMatcher(candidates, matcherOf(launcher));
+  if (shortlists.push({ entries, matcher }) > SHORTLISTS_KEPT) shortlists.shift();
+  return matcher;
+}
+
+/** Every launch changes the ranking. Working it out on arrival spares the first keystroke. */
+export function reconcileRanking(launcher: Launcher): void {
+  const isAtPrompt = frontOf(launcher).kind === 'launcher' && !overlayOf(launcher);
+  if (isAtPrompt && !isReadingUsage(launcher)) matcherOf(launcher);
+}
 
 /**
  * Best first. Text may end in a profile's mark, or be a title in full: "Camera (sony) [w]".
@@ -62,9 +92,7 @@ export function findEntries(
     );
     if (entry) return [{ entry, tier: 'whole' }];
   }
-  const matcher = among
-    ? createMatcher(among.map((entry) => toCandidate(entry, aliasesOf(launcher))))
-    : matcherOf(launcher);
+  const matcher = among ? matcherAmong(launcher, among) : matcherOf(launcher);
   const kind = PROFILE_KINDS.find(
     (kind) => kind !== 'personal' && typed.endsWith(PROFILE_MARKS[kind]),
   );

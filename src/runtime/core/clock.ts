@@ -3,12 +3,19 @@ import { type Anchor, advanceAnchor } from '../../domain/time/steady';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import { PhoneZone } from '../../domain/time/zone';
 import type { Launcher, Pass } from './context';
-import { derived } from './memory';
+import { derived, memory } from './memory';
+
+const known = memory((): { zoneName: string | null } => ({ zoneName: null }));
 
 const zoneOf = derived(
-  ({ ports }) => [ports.clock.zoneName()],
+  (launcher) => [(known(launcher).zoneName ??= launcher.ports.clock.zoneName())],
   ([name], { ports }) => new PhoneZone(name, (wallMs) => ports.clock.offsetMinutesAt(wallMs)),
 );
+
+/** Android announces a change of zone, so asking once in each pass is enough. */
+export function forgetZone(launcher: Launcher): void {
+  known(launcher).zoneName = null;
+}
 
 function readAnchor({ ports, store }: Launcher): Anchor {
   return advanceAnchor(store.values.clockAnchor.get(), ports.clock.read());

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { Launcher } from './context';
 
 /** Declares state that each launcher keeps until its process dies. Created on first use. */
@@ -22,4 +23,9 @@ export function derived<const Inputs extends readonly unknown[], T>(
     }
     return cache.last.value;
   };
+}
+
+/** For a `derived` that others are derived from: an equal result then sets none of them off. */
+export function keptIfEqual<T>(previous: T | undefined, next: T): T {
+  return previous !== undefined && isEqual(previous, next) ? previous : next;
 }

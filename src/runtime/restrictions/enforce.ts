@@ -10,7 +10,7 @@ import { frontOf } from '../screen/front';
 import { closeOverlay, interrupt, overlayOf } from '../screen/overlay';
 import { isBlocked } from './gate';
 import { inForceOf } from './inForce';
-import { isNeverBlocked, isRinging } from './vital';
+import { isNeverBlocked, ringingNow } from './vital';
 
 type Judgement =
   | { readonly kind: 'allowed' }
@@ -44,7 +44,7 @@ function judgeFront(launcher: Launcher, now: Now): Judgement {
   if (isNeverBlocked(launcher, packageName) || isPurchaseSheet(packageName, className)) {
     return ALLOWED;
   }
-  if (isRinging(launcher, packageName)) return { kind: 'ringing' };
+  if (ringingNow(launcher)(packageName)) return { kind: 'ringing' };
   return { kind: 'blocked', app: restrictedCopy(launcher, restriction, front) };
 }
 

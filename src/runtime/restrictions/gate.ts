@@ -9,7 +9,7 @@ import { SECOND_MS } from '../../domain/time/units';
 import type { Launcher } from '../core/context';
 import { derived } from '../core/memory';
 import { inForceOf } from './inForce';
-import { isNeverBlocked, isRinging } from './vital';
+import { isNeverBlocked, ringingNow } from './vital';
 
 // Suggestions ask on every keystroke, and following a chain of schedules takes date arithmetic.
 const verdicts = derived(
@@ -18,21 +18,28 @@ const verdicts = derived(
 );
 
 /** Null when the app would open. */
-export function verdictOn(launcher: Launcher, app: AppKey): Verdict | null {
+export function verdictOn(
+  launcher: Launcher,
+  app: AppKey,
+  isRinging = ringingNow(launcher),
+): Verdict | null {
   const verdict = verdicts(launcher)(app);
   if (!verdict) return null;
   const { packageName } = refOf(app);
-  return isNeverBlocked(launcher, packageName) || isRinging(launcher, packageName) ? null : verdict;
+  return isNeverBlocked(launcher, packageName) || isRinging(packageName) ? null : verdict;
 }
 
 export function isBlocked(launcher: Launcher, app: AppKey): boolean {
   return verdictOn(launcher, app) !== null;
 }
 
-/** For a suggestion row, such as "blocked, 2h left". Null when the app would open. */
-export function blockNote(launcher: Launcher, app: AppKey): string | null {
-  const verdict = verdictOn(launcher, app);
-  return verdict && `blocked, ${waitOf(launcher, verdict)}`;
+/** For the rows of one list, such as "blocked, 2h left". Null when the app would open. */
+export function blockNotes(launcher: Launcher): (app: AppKey) => string | null {
+  const isRinging = ringingNow(launcher);
+  return (app) => {
+    const verdict = verdictOn(launcher, app, isRinging);
+    return verdict && `blocked, ${waitOf(launcher, verdict)}`;
+  };
 }
 
 export function waitOf(launcher: Launcher, { reason, opensAtSteadyMs }: Verdict): string {

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { showsCallOrAlarm, whyVital } from '../../domain/restrictions/vital';
 import { DONE, type Result, refuse } from '../../domain/result';
@@ -11,8 +12,10 @@ export function isNeverBlocked(launcher: Launcher, packageName: string): boolean
   );
 }
 
-export function isRinging({ ports }: Launcher, packageName: string): boolean {
-  return showsCallOrAlarm(packageName, ports.shade.list() ?? []);
+/** Tells whether an app shows a call or an alarm. Reads the shade once, so use it and drop it. */
+export function ringingNow({ ports }: Launcher): (packageName: string) => boolean {
+  const shade = once(() => ports.shade.list() ?? []);
+  return (packageName) => showsCallOrAlarm(packageName, shade());
 }
 
 /** Refuses a rule that could never work. */

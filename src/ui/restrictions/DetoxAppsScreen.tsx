@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { detoxApps, setDetoxApps } from '../../runtime/restrictions/detox';
-import { blockNote } from '../../runtime/restrictions/gate';
+import { blockNotes } from '../../runtime/restrictions/gate';
 import { AppPicker } from '../apps/AppPicker';
 import { toastIfRefused } from '../kit/Toasts';
 import { useLauncher } from '../useLauncher';
@@ -9,6 +9,7 @@ import { blockableApps } from './blockableApps';
 
 export function DetoxAppsScreen(): ReactNode {
   const launcher = useLauncher();
+  const blockNoteOn = blockNotes(launcher);
   const apps = detoxApps(launcher);
   return (
     <AppPicker
@@ -18,7 +19,7 @@ export function DetoxAppsScreen(): ReactNode {
       }
       entries={blockableApps(launcher)}
       isChosen={({ app }) => apps.includes(app)}
-      detailOf={({ app }) => blockNote(launcher, app) ?? undefined}
+      detailOf={({ app }) => blockNoteOn(app) ?? undefined}
       onPick={({ app }) => toastIfRefused(setDetoxApps(launcher, xor(apps, [app])))}
     />
   );
