@@ -191,3 +191,23 @@ test('a command that hits a fault admits it, and the prompt carries on', async (
   expect(await user.run('info maps')).toEqual(['something went wrong']);
   expect(await user.run('status')).toContain('fault in a command');
 });
+
+test('a number that is not on the list keeps the question open', async () => {
+  const user = await start();
+  await user.run('pin cal');
+  expect(await user.run('3')).toEqual(['choose 1 to 2']);
+  expect(await user.run('٢')).toEqual(['pinned Calculator']);
+});
+
+test.each([
+  ['digest remove 25', 'usage: digest remove <time>'],
+  ['detox add', 'usage: detox add <apps>'],
+  ['schedule remove', 'usage: schedule remove <n>'],
+])('"%s" gets the usage of the free form that it began', async (line, usage) => {
+  const user = await start();
+  expect(await user.run(line)).toEqual([usage]);
+});
+
+test.each(['？cal', '؟cal'])('%s forces a search', async (line) => {
+  expect((await start()).rows(line)).toEqual(['search: cal']);
+});

@@ -1,9 +1,10 @@
+import { compact } from '../../domain/matching/fold';
 import type { Launcher } from '../../runtime/core/context';
 import { isPro, proLine } from '../../runtime/entitlement/pro';
 import { isWorking, permissionLine } from '../../runtime/permissions';
 import { type Line, print } from '../../runtime/prompt/output';
 import { askWhich } from '../../runtime/prompt/questions';
-import { type Command, usageOf } from '../command';
+import { type Command, type Form, usageOf } from '../command';
 import { type FormReading, readArguments } from './arguments';
 import { attempt } from './attempt';
 import type { Suggestion } from './suggestion';
@@ -18,12 +19,13 @@ export interface CommandRow extends Suggestion {
 export function commandRow(launcher: Launcher, command: Command, words: Words): CommandRow {
   const read = readArguments(launcher, command, words);
   const row = { isComplete: read !== null, echoes: true };
-  const gate = closedGate(launcher, command, read);
+  const forms = read ? [read.form] : formsBegun(command, words);
+  const gate = closedGate(launcher, forms, read);
   if (gate)
     return { ...row, text: words.slice(0), note: gate.text, run: () => print(launcher, gate) };
   if (!read) {
-    const usages = command.forms.map((form) => `usage: ${usageOf(command, form)}`);
-    const withArguments = command.forms.findIndex((form) => form.params.length > 0);
+    const usages = forms.map((form) => `usage: ${usageOf(command, form)}`);
+    const withArguments = forms.findIndex((form) => form.params.length > 0);
     const text = usages[Math.max(0, withArguments)] ?? command.name;
     const completion = words.count === 1 ? `${command.name} ` : undefined;
     return { ...row, text, completion, run: () => print(launcher, ...usages) };
@@ -38,10 +40,20 @@ export function commandRow(launcher: Launcher, command: Command, words: Words): 
   return { ...row, text, note, entries: reading.entries, run };
 }
 
+/** "detox add" can only become the form that begins with "add". */
+function formsBegun({ forms }: Command, words: Words): readonly Form[] {
+  const keyword = compact(words.slice(1, 2));
+  const begun = forms.filter(({ params }) => params[0]?.usage === keyword);
+  return begun.length > 0 ? begun : forms;
+}
+
 /** `Pro feature` comes before any check of the arguments. */
-function closedGate(launcher: Launcher, command: Command, read: FormReading | null): Line | null {
-  const isPaid = read ? read.form.paid : command.forms.some((form) => form.paid);
-  if (isPaid && !isPro(launcher)) return proLine(launcher);
+function closedGate(
+  launcher: Launcher,
+  forms: readonly Form[],
+  read: FormReading | null,
+): Line | null {
+  if (forms.some((form) => form.paid) && !isPro(launcher)) return proLine(launcher);
   const needs = read?.form.needs;
   return needs && !isWorking(launcher, needs) ? permissionLine(launcher, needs) : null;
 }

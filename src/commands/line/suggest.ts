@@ -14,6 +14,8 @@ import { MAX_SUGGESTIONS, type Suggestion } from './suggestion';
 import { wordsOf } from './words';
 
 const MAX_LINE_LENGTH = 2000;
+/** Chinese, Japanese and Arabic keyboards have question marks of their own. */
+const FORCES_SEARCH = /^[?？؟]/;
 
 /** Best first: the first row is what Enter does. */
 export function suggest(launcher: Launcher, line: string): Suggestion[] {
@@ -21,7 +23,7 @@ export function suggest(launcher: Launcher, line: string): Suggestion[] {
     return [{ text: 'too long', run: () => print(launcher, 'too long') }];
   }
   const text = line.trim();
-  if (text.startsWith('?')) {
+  if (FORCES_SEARCH.test(text)) {
     const query = text.slice(1).trim();
     return query ? [searchRow(launcher, query)] : [];
   }

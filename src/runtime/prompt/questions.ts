@@ -1,4 +1,5 @@
 import { compact } from '../../domain/matching/fold';
+import { plainText } from '../../domain/plainText';
 import type { Launcher } from '../core/context';
 import { memory } from '../core/memory';
 import { type Line, print } from './output';
@@ -23,7 +24,21 @@ export function answerFor(launcher: Launcher, typed: string): Choice | undefined
   const { answers } = question(launcher);
   // Without the test, "1+2" would read as choice 12.
   const isOneWord = /^\s*[\p{L}\p{N}]+[.!)]?\s*$/u.test(typed);
-  return answers.size > 0 && isOneWord ? answers.get(compact(typed)) : undefined;
+  if (answers.size === 0 || !isOneWord) return undefined;
+  const word = compact(plainText(typed));
+  const isMeantAsChoice = answers.has('1') && /^\d{1,2}$/.test(word);
+  return answers.get(word) ?? (isMeantAsChoice ? askAgain(launcher, answers) : undefined);
+}
+
+function askAgain(launcher: Launcher, answers: ReadonlyMap<string, Choice>): Choice {
+  const text = `choose 1 to ${answers.size}`;
+  return {
+    text,
+    run() {
+      question(launcher).answers = answers;
+      print(launcher, text);
+    },
+  };
 }
 
 /** Lists the choices numbered, and takes a number or a tap. */
