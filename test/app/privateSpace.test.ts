@@ -23,6 +23,8 @@ test.each(WAYS_TO_LOCK)('locked %s, a private app appears nowhere', async (_, lo
     'group fun tinder',
     'pause tinder',
     'tind 9h',
+    'pause tind 2',
+    'pin tinde, nosuch',
   );
   await user.runAll('dates 10m', 'apps', 'status', 'private', 'hide ti');
   await lock(user);
@@ -93,4 +95,12 @@ test("locking ends a private app's pause", async () => {
   await user.runAll('pause tinder 3', 'tinder');
   await user.phone.setProfile('private', 'locked');
   expect(user.overlay()).toBeNull();
+});
+
+test("reusing a locked group's name does not bring its schedule to light", async () => {
+  const user = await start({ pro: true });
+  await user.runAll('group fun tinder', 'schedule fun 8-10', 'private lock', 'group fun maps');
+  expect(await user.run('schedule')).toEqual(['no schedules']);
+  await user.run('private');
+  expect(await user.run('schedule')).toEqual(['1. Tinder [p] 08:00-10:00 daily, running']);
 });

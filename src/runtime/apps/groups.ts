@@ -31,8 +31,10 @@ export function setGroup(launcher: Launcher, name: string, chosen: readonly AppK
   const { groups } = launcher.store.tables;
   const unseen = membersOf(launcher, name).filter((app) => !mayShow(launcher, app));
   const apps = uniq([...chosen, ...unseen]);
+  // To the user, a group that is wholly locked away is new, and must not come with rules.
+  const keepsRules = chosen.length > 0 && groupsOf(launcher).has(name);
   return save(launcher, () => {
-    followGroupEdit(launcher, name, chosen.length > 0 ? apps : null);
+    followGroupEdit(launcher, name, keepsRules ? apps : null);
     if (apps.length > 0) groups.set(name, { apps });
     else groups.delete(name);
   });

@@ -1,10 +1,11 @@
 import { type Entry, PROFILE_MARKS } from '../../domain/apps/entries';
-import { fold } from '../../domain/matching/fold';
+import { fold, wordsOf } from '../../domain/matching/fold';
 import type { Result } from '../../domain/result';
 import type { Launcher } from '../core/context';
 import { memory } from '../core/memory';
 
 const MAX_LINES = 50;
+const MIN_TELLING_LETTERS = 3;
 
 export interface Line {
   readonly text: string;
@@ -105,15 +106,23 @@ export function forgetExchanges(launcher: Launcher): void {
   clearOutput(launcher);
 }
 
-/** Forgets every exchange that involved a private app, or spelt out one of these names. */
+/** Forgets every exchange that involved a private app, or one of these names. */
 export function forgetPrivateExchanges(launcher: Launcher, names: readonly string[]): void {
   const state = transcript(launcher);
   const words = names.map((name) => ` ${fold(name)} `);
+  const allWords = words.join('');
   const reveals = (text: string): boolean => {
     const folded = ` ${fold(text)} `;
     return text.includes(PROFILE_MARKS.private) || words.some((word) => folded.includes(word));
   };
-  for (const exchange of state.history) exchange.isPrivate ||= reveals(exchange.typed);
+  // A refused or malformed line was never tied to its app: "block tind 9d".
+  const abbreviates = (typed: string): boolean =>
+    wordsOf(typed)
+      .slice(1)
+      .some((start) => start.length >= MIN_TELLING_LETTERS && allWords.includes(` ${start}`));
+  for (const exchange of [...state.history, ...state.lines.map((line) => line.exchange)]) {
+    exchange.isPrivate ||= reveals(exchange.typed) || abbreviates(exchange.typed);
+  }
   for (const { exchange, text, hint = '', items = [] } of state.lines) {
     exchange.isPrivate ||= [text, hint, ...items.map((item) => item.text)].some(reveals);
   }
