@@ -68,7 +68,10 @@ function restrictionsOn(inForce: InForce, target: Target): Restriction[] {
   const anyCopy = { packageName: target.packageName, profileId: null };
   const named = inForce.byPackage.get(target.packageName) ?? [];
   return [
-    ...named.filter(({ apps }) => names(apps, target)),
+    ...named.filter(
+      ({ apps, sparedCopies }) =>
+        names(apps, target) || (sparedCopies && !names(sparedCopies, target)),
+    ),
     ...inForce.focuses.filter(({ apps }) => !names(apps, anyCopy)),
   ];
 }

@@ -22,6 +22,8 @@ export interface Restriction {
   readonly endsAtSteadyMs: number;
   /** The schedule or limit that it comes from. */
   readonly ruleId: string | null;
+  /** A detox closes every copy of its apps but these, so that installing another is no way out. */
+  readonly sparedCopies?: readonly AppKey[];
 }
 
 /** Equal times could mean all day or not at all. */

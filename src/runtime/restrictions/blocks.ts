@@ -17,7 +17,7 @@ export function startBlock(
 ): Result {
   const checked = checkBlockable(launcher, apps);
   if (!checked.ok) return checked;
-  return save(launcher, () => closeApps(launcher, 'block', apps, durationMs));
+  return save(launcher, () => closeApps(launcher, { kind: 'block', apps }, durationMs));
 }
 
 /** The apps that `unblock` has something to end for. */

@@ -1,9 +1,11 @@
 import { difference, union } from 'es-toolkit/array';
 import type { AppKey } from '../../domain/apps/keys';
+import { names, strictestOn } from '../../domain/restrictions/decision';
 import type { Result } from '../../domain/result';
-import { mayShow } from '../apps/catalog';
+import { allApps, mayShow } from '../apps/catalog';
 import type { Launcher } from '../core/context';
 import { save } from '../core/save';
+import { inForceOf } from './inForce';
 import { closeApps } from './records';
 import { checkBlockable } from './vital';
 
@@ -29,5 +31,15 @@ export function startDetox(
   apps: readonly AppKey[],
   durationMs: number,
 ): Result {
-  return save(launcher, () => closeApps(launcher, 'detox', apps, durationMs));
+  const sparedCopies = allApps(launcher)
+    .filter(
+      ({ app, packageName }) =>
+        !apps.includes(app) && names(apps, { packageName, profileId: null }),
+    )
+    // This detox may take over from a shorter one, and must not open what that has closed.
+    .filter((copy) => strictestOn(inForceOf(launcher), copy)?.kind !== 'detox')
+    .map(({ app }) => app);
+  return save(launcher, () =>
+    closeApps(launcher, { kind: 'detox', apps, sparedCopies }, durationMs),
+  );
 }

@@ -15,17 +15,17 @@ export function addRestriction({ store }: Launcher, restriction: Restriction): v
 /** Closes the apps for at least this long. An app that is already closed for longer stays so. */
 export function closeApps(
   launcher: Launcher,
-  kind: 'block' | 'detox',
-  wanted: readonly AppKey[],
+  wanted: Pick<Restriction, 'kind' | 'apps' | 'sparedCopies'>,
   durationMs: number,
 ): void {
+  const { kind } = wanted;
   const endsAtSteadyMs = launcher.now().steadyMs + durationMs;
   const closedLonger = [...launcher.store.tables.restrictions.all().values()]
     .filter((other) => other.kind === kind && other.endsAtSteadyMs >= endsAtSteadyMs)
     .flatMap((other) => other.apps);
-  const apps = difference(wanted, closedLonger);
+  const apps = difference(wanted.apps, closedLonger);
   releaseApps(launcher, apps, (other) => other.kind === kind);
-  if (apps.length > 0) addRestriction(launcher, { kind, apps, endsAtSteadyMs, ruleId: null });
+  if (apps.length > 0) addRestriction(launcher, { ...wanted, apps, endsAtSteadyMs, ruleId: null });
 }
 
 /** Takes the apps out of the matching restrictions. One left with none is deleted. */

@@ -43,6 +43,7 @@ const restrictionSchema = z.object({
   apps: appsSchema,
   endsAtSteadyMs: z.number(),
   ruleId: z.nullable(serialSchema),
+  sparedCopies: z.optional(appsSchema),
 });
 
 export const restrictionTables = {

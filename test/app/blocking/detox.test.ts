@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/units';
 import { confirmCountdown } from '../../../src/runtime/screen/overlay';
 import { takeScreenRequests } from '../../../src/runtime/screen/requests';
-import { INSTAGRAM, noteOn, opens, startPro, TIKTOK } from './support';
+import { INSTAGRAM, noteOn, OUTLOOK, opens, startPro, TIKTOK } from './support';
 
 test('a detox names its apps and its end, and waits for yes', async () => {
   const user = await startPro();
@@ -89,4 +89,16 @@ test.each([
   expect(await opens(user, INSTAGRAM)).toBe(false);
   await user.phone.advance(1);
   expect(await opens(user, INSTAGRAM)).toBe(true);
+});
+
+test('a detox closes a copy installed later, and spares one that was there', async () => {
+  const user = await startPro();
+  await user.runAll('detox add outlook', 'detox 2d', 'yes');
+  await user.phone.install({ packageName: OUTLOOK, label: 'Outlook', profile: 'private' });
+  expect(noteOn(user, 'outlook [p]')).toBe('blocked, 2 days left');
+  await user.runAll('detox 3d', 'yes');
+  await user.phone.reboot();
+  expect(noteOn(user, 'outlook [p]')).toBe('blocked, 3 days left');
+  await user.run('outlook [w]');
+  expect(user.front()).toBe(OUTLOOK);
 });
