@@ -232,3 +232,13 @@ test('a session that could not remind says so as it starts', async () => {
   expect(await user.run('insta 10m')).toEqual(['Instagram for 10m', 'permission needed']);
   expect(user.front()).toBe(INSTAGRAM);
 });
+
+test('a reminder that was left unanswered for another app is still there at Home', async () => {
+  const user = await inSession();
+  await user.phone.advance(10 * MINUTE_MS);
+  await user.phone.open(GMAIL);
+  await user.phone.home();
+  expect(user.overlay()).toMatchObject({ kind: 'sessionEnd' });
+  await user.phone.home();
+  expect(user.overlay()).toBeNull();
+});

@@ -151,4 +151,6 @@ export function reconcileOverlay(launcher: Launcher, pass: Pass): void {
     returnToPrompt(launcher);
   }
   if (frontOf(launcher).kind === 'launcher') current.isSeen = true;
+  // Home from another app is a return to an unanswered reminder, and no answer to it.
+  else if (current.overlay?.kind === 'sessionEnd') current.isSeen = false;
 }
