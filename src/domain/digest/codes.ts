@@ -19,6 +19,7 @@ const CODE_PHRASE = new RegExp(
   [
     '(verification|security|confirmation|authentication|access|login|sign.?in) (pass)?code',
     '(one.?time|single.?use) (code|pass|pin)|(login|sign.?in|magic) link|\\botp\\b',
+    '(log|sign).?in (request|attempt)|trying to (log|sign).?in|\\b(use|enter) \\d{4,8}\\b',
     '(bestätigungs|sicherheits|verifizierungs|anmelde|einmal|verificatie)code',
     'c[oó]d(e|igo|ice) d[ei] (v[eé]rifica|s[eé]curit|segur|sicurezza|confirma|connexion)',
     'код подтверждения|doğrulama kodu|验证码|驗證碼|(認証|確認)コード|인증 ?(번호|코드)|رمز التحقق',
