@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../src/domain/time/units';
 import { digestTimes } from '../../src/runtime/digest/times';
 import { start } from '../support/start';
 import { INSTAGRAM, opens, sitOutCountdown, startPro, status } from './blocking/support';
+import { chat, held, startHolding } from './digest/support';
 
 const NOT_SAVED = 'not saved: storage is full or failing';
 
@@ -70,4 +71,12 @@ test('a service that comes back covers no call for a blocked app that was in fro
   await phone.shade.ringCall('Ann');
   await phone.system.connect('accessibility');
   expect(user.front()).toBe('com.google.android.dialer');
+});
+
+test('past 500, what a kill left in the shade goes before what came later', async () => {
+  const user = await startHolding();
+  user.phone.faults.killAtCall(1);
+  await user.phone.notify(chat('older'));
+  await user.phone.shade.notifyAll(Array.from({ length: 500 }, () => chat('newer')));
+  expect(held(user)).toEqual(Array(500).fill(['newer']));
 });

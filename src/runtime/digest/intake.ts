@@ -32,7 +32,11 @@ export function takeIn(launcher: Launcher, pass: Pass): number | null {
   // A group is judged whole, as it stands in the shade.
   const readsShade = isSweep || signalled.some(({ groupKey }) => groupKey !== null);
   const swept = readsShade ? holdable(launcher, launcher.ports.shade.list() ?? []) : [];
-  const [summaries, others] = partition([...signalled, ...swept], (each) => each.isGroupSummary);
+  // What only the sweep found came before any signal, and past the limit the oldest must go.
+  const signalledKeys = new Set(signalled.map(({ key }) => key));
+  const [current, missed] = partition(swept, ({ key }) => signalledKeys.has(key));
+  const versions = [...missed, ...signalled, ...current];
+  const [summaries, others] = partition(versions, (each) => each.isGroupSummary);
   const dismissed = hold(launcher, others);
   if (!dismissed.ok) return null;
   const unsettled = [...state.waiting, ...summaries];
