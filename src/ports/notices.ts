@@ -15,7 +15,7 @@ export interface Notice {
   readonly title: string;
   /** May hold several lines. */
   readonly text: string;
-  /** All that the lock screen shows. */
+  /** All that the lock screen shows, where the user has Android hide sensitive content. */
   readonly lockScreenTitle: string;
   /** A tap removes the notice, opens the launcher and sends this as a `noticeAction` signal. */
   readonly tapPayload: string;

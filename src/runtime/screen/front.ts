@@ -89,9 +89,11 @@ function follow(launcher: Launcher, signal: Signal): void {
 function takesOverScreen(launcher: Launcher, packageName: string): boolean {
   const { self, keyboards, homes, diallers, emergency } = rolesOf(launcher);
   if (packageName === self || keyboards.includes(packageName)) return false;
+  // While we are home, another home's window is Recents, after which the app may raise none.
+  if (homes.includes(packageName)) return !launcher.ports.permissions.isGranted('home');
   return (
     hasLauncherIcon(launcher, packageName) ||
-    [homes, diallers, emergency].some((role) => role.includes(packageName))
+    [diallers, emergency].some((role) => role.includes(packageName))
   );
 }
 
