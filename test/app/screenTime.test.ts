@@ -87,6 +87,13 @@ test('erased screen time stays erased, and imported days are not added to the lo
   expect(await todayLine(user)).toBe('today 12 min, 1 open');
 });
 
+test('an app opened in the instant of an erasure is counted', async () => {
+  const user = await start({ granted });
+  await user.act((launcher) => launcher.store.commit(() => eraseUsage(launcher)));
+  await spend(user, INSTAGRAM, 12);
+  expect(await todayLine(user)).toBe('today 12 min, 1 open');
+});
+
 describe('use so far today', () => {
   async function inInstagram(permissions) {
     const user = await start({ granted: permissions });

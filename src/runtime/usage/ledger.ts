@@ -54,7 +54,7 @@ export function importUsage(launcher: Launcher, days: UsageDays): void {
 /** Inside a reset's commit. Counting starts again from now, or the log would bring it all back. */
 export function eraseUsage(launcher: Launcher): void {
   const now = launcher.now();
-  replace(launcher, {}, cursorAt(now.wallMs, now));
+  replace(launcher, {}, cursorAt(now.wallMs - 1, now));
 }
 
 function replace(launcher: Launcher, days: UsageDays, cursor: Cursor | null): void {
