@@ -41,6 +41,11 @@ test.each([
   ['2^100', '1267650600228229401496703205376'],
   ['2^1000', '1.07150860719e+301'],
   ['1/10^7', '0.0000001'],
+  ['20% of 80', '16'],
+  ['80+15%', '92'],
+  ['50+30-25 percent', '60'],
+  ['80*15%+1', '13'],
+  ['50%+1', '1.5'],
   ['1.5e3+1', '1501'],
 ])('%s is %s', (sum, result) => {
   expect(answer(sum)).toBe(result);
@@ -106,7 +111,8 @@ test.each([
   ['2 3', 'sign missing before 3'],
   ['1.2.3+1', 'not a number: 1.2.3'],
   ['5!', 'not a sum: !'],
-  ['10%3', 'not a sum: %'],
+  ['10%3', 'sign missing before 3'],
+  ['20% off 80', 'not a sum: off'],
   ['2+two', 'not a sum: two'],
 ])('%j is refused with "%s"', (sum, reason) => {
   expect(calculate(sum, ENGLISH)).toEqual({ ok: false, reason });
@@ -157,7 +163,7 @@ test('sums of whole numbers agree with exact integer arithmetic', () => {
 });
 
 test('any run of keys gets a refusal, or a result that reads back as itself', () => {
-  const key = fc.constantFrom(...'0123456789012345678999..,+-*/^^()e ²'.split(''));
+  const key = fc.constantFrom(...'0123456789012345678999..,+-*/^^()e ²%'.split(''));
   fc.assert(
     fc.property(
       fc.string({ unit: key, maxLength: 16 }),

@@ -55,14 +55,18 @@ export function workOut(steps: readonly Step[]): Result<string> {
   const values: Decimal[] = [];
   const take = (): Decimal => values.pop() ?? UNDEFINED;
 
-  function resultOf(step: Step): Decimal {
+  function resultOf(step: Step, next: Step | undefined): Decimal {
     if (typeof step === 'object') return new Value(step.digits);
     const right = take();
-    return step === 'negate' ? right.negated() : OPERATIONS[step](take(), right);
+    if (step === 'negate') return right.negated();
+    if (step !== '%') return OPERATIONS[step](take(), right);
+    // As on a pocket calculator, 80+15% adds 15% of the 80.
+    const whole = next === '+' || next === '-' ? values.at(-1) : undefined;
+    return right.dividedBy(100).times(whole ?? 1);
   }
 
-  for (const step of steps) {
-    const value = resultOf(step);
+  for (const [index, step] of steps.entries()) {
+    const value = resultOf(step, steps[index + 1]);
     if (value.isNaN()) return refuse('error');
     if (!value.isFinite() || Math.abs(value.e) > MAX_EXPONENT) return refuse('error: out of range');
     values.push(value);

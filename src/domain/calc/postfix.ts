@@ -1,7 +1,7 @@
 import { ok, type Result, refuse } from '../result';
 import type { NumberToken, Operator, Token } from './tokens';
 
-export type Step = NumberToken | Operator | 'negate';
+export type Step = NumberToken | Operator | 'negate' | '%';
 type Waiting = Operator | 'negate' | '(';
 
 /** A power binds tighter than a sign, so -2^2 is -4. */
@@ -50,8 +50,9 @@ export function toPostfix(tokens: readonly Token[]): Result<readonly Step[]> {
     } else if (token === ')') {
       release(0);
       if (!waiting.pop()) return refuse('( missing');
-    } else hold(token);
-    hasOperand = isNumber || token === ')';
+    } else if (token === '%') steps.push(token);
+    else hold(token);
+    hasOperand = isNumber || token === ')' || token === '%';
   }
   if (!hasOperand) return refuse('unfinished sum');
   return ok([...steps, ...waiting.reverse().filter((step) => step !== '(')]);

@@ -4,7 +4,7 @@ import type { Formats } from '../time/formats';
 import { readNumber } from './readNumber';
 
 export type Operator = '+' | '-' | '*' | '/' | '^';
-type Sign = Operator | '(' | ')';
+type Sign = Operator | '%' | '(' | ')';
 export interface NumberToken {
   readonly digits: string;
 }
@@ -15,6 +15,7 @@ const SPELLINGS: readonly (readonly [Sign, RegExp])[] = [
   ['+', /^(?:\+|plus)/],
   ['-', /^(?:-|minus)/],
   ['*', /^(?:[*×✕·⋅∙∗]|x(?![a-z])|times|multiplied by)/],
+  ['%', /^%/],
   ['/', /^(?:[/÷∕⁄]|divided by|over)/],
   ['(', /^[([]/],
   [')', /^[)\]]/],
@@ -30,6 +31,8 @@ function tidy(sum: string): string {
   return plainPhrase(sum)
     .replace(/^= ?| ?(?:=|equals)$/g, '')
     .replace(/[’\u066c]/g, "'")
+    .replace(/٪|per ?cent/g, '%')
+    .replace(/% ?of\b/g, '%*')
     .replace(/ ?squared/g, '²')
     .replace(/⁻?[⁰¹²³⁴-⁹]+/g, asPower);
 }
@@ -44,8 +47,10 @@ export function tokensOf(sum: string, formats: Formats): Result<readonly Token[]
     const [written, mantissa = '', exponent = ''] = spelling.exec(rest) ?? [];
     if (!written) return refuse(`not a sum: ${rest.split(/[\d ()]/, 1).join()}`);
     const digits = readNumber(mantissa, formats);
+    const previous = tokens.at(-1);
     if (sign) tokens.push(sign);
-    else if (typeof tokens.at(-1) === 'object') return refuse(`sign missing before ${written}`);
+    else if (typeof previous === 'object' || previous === '%')
+      return refuse(`sign missing before ${written}`);
     else if (digits) tokens.push({ digits: digits + exponent });
     else return refuse(`not a number: ${written}`);
     rest = rest.slice(written.length).trimStart();
