@@ -43,7 +43,7 @@ function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-export function toHHmm(minuteOfDay: number): string {
+function toHHmm(minuteOfDay: number): string {
   return `${twoDigits(Math.floor(minuteOfDay / 60))}:${twoDigits(minuteOfDay % 60)}`;
 }
 
