@@ -30,6 +30,8 @@ export interface PhoneOptions<App> {
 /** Starts the launcher's process, wakes it, and knows when all is quiet again. */
 export class Engine<App = unknown> {
   android: Android;
+  /** How many calls of `passTime` are under way. */
+  timeJumps = 0;
   private readonly host: Host;
   private running: { readonly process: Process; readonly app: App } | null = null;
   private passing = Promise.resolve();
@@ -110,8 +112,16 @@ export class Engine<App = unknown> {
     if (!Number.isFinite(durationMs) || durationMs < 0) {
       throw new Error(`Cannot advance by ${durationMs}`);
     }
+    this.timeJumps += 1;
+    try {
+      await this.passUntil(this.android.clock.trueMs() + durationMs);
+    } finally {
+      this.timeJumps -= 1;
+    }
+  }
+
+  private async passUntil(untilMs: number): Promise<void> {
     const { android } = this;
-    const untilMs = android.clock.trueMs() + durationMs;
     for (;;) {
       await this.quieten();
       if (!android.process) {

@@ -35,7 +35,7 @@ interface AlarmInfo {
 
 /** Reads the phone at once, and changes nothing. */
 export class Inspector {
-  constructor(private readonly engine: Pick<Engine, 'android'>) {}
+  constructor(private readonly engine: Pick<Engine, 'android' | 'timeJumps'>) {}
 
   state(): PhoneState {
     const own = this.notices().map((notice) => ({ ...notice, packageName: LAUNCHER_PACKAGE }));
@@ -54,6 +54,10 @@ export class Inspector {
   /** The model's live data, for what nothing else here answers. */
   raw(): Readonly<AndroidState> {
     return this.engine.android.state;
+  }
+
+  isAdvancing(): boolean {
+    return this.engine.timeJumps > 0;
   }
 
   front(): string | null {
