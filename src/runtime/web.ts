@@ -1,11 +1,11 @@
 import { checkTemplate, searchUrl } from '../domain/addresses/searchEngines';
-import { DONE, type Result, refuse } from '../domain/result';
+import type { Result } from '../domain/result';
+import { handOver } from './apps/handOver';
 import type { Launcher } from './core/context';
 import { changeSetting, settingOf } from './settings';
 
 export function openUrl(launcher: Launcher, uri: string): Result {
-  const opened = launcher.ports.device.send({ action: 'android.intent.action.VIEW', uri });
-  return opened ? DONE : refuse('no browser');
+  return handOver(launcher, 'browsers', { action: 'android.intent.action.VIEW', uri });
 }
 
 export function searchWeb(launcher: Launcher, text: string): Result {

@@ -141,3 +141,17 @@ test('the default phone has used Instagram every day but today, and Calendar mor
     calculator.length,
   );
 });
+
+test('any app gets a Latin form, and the role that its name tells of', async () => {
+  const { phone } = await probedPhone({
+    apps: [
+      { packageName: 'com.samsung.android.dialer', label: 'Телефон' },
+      { packageName: 'example.ticker', label: 'Clock' },
+      { packageName: 'example.pay', label: '支付宝' },
+    ],
+  });
+  const { activities } = await phone.app.apps.list(0);
+  expect(activities.map((icon) => icon.latinLabel)).toEqual(['Telefon', null, 'Zhi Fu Bao']);
+  const { diallers, clocks } = phone.app.apps.roles();
+  expect([diallers[0], clocks[0]]).toEqual(['com.samsung.android.dialer', 'example.ticker']);
+});

@@ -2,7 +2,7 @@ import type { AppRef } from '../../../src/domain/apps/facts';
 import type { AppsPort } from '../../../src/ports/apps';
 import type { Android } from './android';
 import type { InstalledApp } from './packages';
-import { roles } from './system';
+import { rolesAmong } from './system';
 
 /** Apps and profiles as Android shows them to a launcher. */
 export function appsPort(android: Android): AppsPort {
@@ -35,7 +35,7 @@ export function appsPort(android: Android): AppsPort {
         shortcuts: isHome() ? apps.flatMap((app) => app.shortcuts) : [],
       };
     },
-    roles,
+    roles: () => rolesAmong(packages.personalIcons()),
     hasLauncherIcon: (packageName) =>
       packages.copies(packageName).some((app) => app.available && visibleProfile(app.profileId)),
     isInstalled: (app) => {

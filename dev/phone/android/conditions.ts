@@ -30,7 +30,9 @@ export interface Conditions extends Formats {
   databaseUnreadable: boolean;
 }
 
-export function formatsOf(locale: string): Formats {
+export function formatsOf(name: string): Formats {
+  // Android also writes "en_US".
+  const locale = name.replaceAll('_', '-');
   const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
   const usesComma = new Intl.NumberFormat(locale).format(1.5).includes(',');
   return { uses24HourClock: !hour12, decimalSeparator: usesComma ? ',' : '.' };

@@ -1,3 +1,4 @@
+import { transliterate } from 'transliteration';
 import type { Activity, AppRef, ProfileKind, Shortcut } from '../../../src/domain/apps/facts';
 import type { Android } from './android';
 import { PERSONAL_PROFILE_ID } from './profiles';
@@ -13,7 +14,7 @@ export interface AppSpec {
   readonly packageName: string;
   readonly label: string;
   readonly profile?: ProfileKind;
-  /** What Android's transliterator makes of the label. */
+  /** Overrides the Latin form that the model works out from the label. */
   readonly latinLabel?: string;
   readonly shortcuts?: readonly ShortcutSpec[];
 }
@@ -26,8 +27,7 @@ export interface InstalledApp extends AppRef {
 }
 
 export function toShortcut(packageName: string, spec: ShortcutSpec, added: boolean): Shortcut {
-  const { shortcutId, label, latinLabel = null } = spec;
-  return { packageName, shortcutId, label, latinLabel, added };
+  return { packageName, shortcutId: spec.shortcutId, ...labelled(spec), added };
 }
 
 export interface Label {
@@ -35,10 +35,16 @@ export interface Label {
   readonly latinLabel?: string;
 }
 
+/** Stands in for Android's transliterator, whose spellings differ here and there. */
+export function labelled({ label, latinLabel }: Label): Pick<Activity, 'label' | 'latinLabel'> {
+  const isLatin = !/[^\P{L}\p{Script=Latin}]/u.test(label);
+  return { label, latinLabel: latinLabel ?? (isLatin ? null : transliterate(label)) };
+}
+
 /** Renames the app's first icon. */
-export function relabel(app: InstalledApp, { label, latinLabel }: Label): void {
+export function relabel(app: InstalledApp, label: Label): void {
   app.activities = app.activities.map((icon, index) =>
-    index === 0 ? { ...icon, label, latinLabel: latinLabel ?? null } : icon,
+    index === 0 ? { ...icon, ...labelled(label) } : icon,
   );
 }
 
@@ -77,10 +83,14 @@ export class Packages {
     return { profileId, packageName };
   }
 
-  doing(job: Job): AppRef {
-    return personal(
-      packageFor(job, (packageName) => this.find(personal(packageName)) !== undefined),
+  personalIcons(): Activity[] {
+    return this.all().flatMap((app) =>
+      app.profileId === PERSONAL_PROFILE_ID ? app.activities : [],
     );
+  }
+
+  doing(job: Job): AppRef {
+    return personal(packageFor(job, this.personalIcons()));
   }
 
   add({ packageName, label, profile = 'personal', latinLabel, shortcuts = [] }: AppSpec): void {
@@ -88,7 +98,7 @@ export class Packages {
     const className = `${packageName}.MainActivity`;
     this.installed.set(keyOf(app), {
       ...app,
-      activities: [{ packageName, className, label, latinLabel: latinLabel ?? null }],
+      activities: [{ packageName, className, ...labelled({ label, latinLabel }) }],
       shortcuts: shortcuts.map((spec) => toShortcut(packageName, spec, false)),
       available: true,
     });

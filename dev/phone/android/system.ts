@@ -1,5 +1,6 @@
+import { union } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
-import type { Roles } from '../../../src/domain/apps/facts';
+import type { Activity, Roles } from '../../../src/domain/apps/facts';
 
 export const LAUNCHER_PACKAGE = 'app.textlauncher';
 export const SYSTEM_UI_PACKAGE = 'com.android.systemui';
@@ -27,11 +28,42 @@ const USUAL = {
 
 export type Job = keyof typeof USUAL;
 
-export function packageFor(job: Job, isInstalled: (packageName: string) => boolean): string {
-  return USUAL[job].find(isInstalled) ?? USUAL[job][0];
+/** The model has no manifests, so any other app tells its job by its label or its package's end. */
+const NAMES: Partial<Record<Job, RegExp>> = {
+  diallers: /(^|\.)(phone|diall?er)$/i,
+  emergency: /(^|\.)emergency$/i,
+  clocks: /(^|\.)(desk|alarm)?clock(package)?$/i,
+  settings: /(^|\.)settings$/i,
+  keyboards: /(keyboard|gboard|honeyboard|swiftkey)$|\.inputmethod\./i,
+  sms: /(^|\.)(messages|messaging|sms|mms)$/i,
+  calendars: /(^|\.)calendar$/i,
+  maps: /(^|\.)maps$/i,
+  browsers: /(^|\.)(s?browser|chrome|firefox)$/i,
+};
+
+/** Those of the icons' packages that do the job, the default one first. */
+function packagesFor(job: Job, icons: readonly Activity[]): string[] {
+  const named = icons.filter(({ packageName, label }) =>
+    [packageName, label].some((name) => NAMES[job]?.test(name)),
+  );
+  return union(
+    USUAL[job].filter((usual) => icons.some(({ packageName }) => packageName === usual)),
+    named.map(({ packageName }) => packageName),
+  );
 }
 
-export function roles(): Roles {
-  const { browsers: _browsers, stores: _stores, ...jobs } = mapValues(USUAL, (all) => [...all]);
-  return { ...jobs, self: LAUNCHER_PACKAGE, homes: [LAUNCHER_PACKAGE, ...jobs.homes] };
+export function packageFor(job: Job, icons: readonly Activity[]): string {
+  return packagesFor(job, icons)[0] ?? USUAL[job][0];
+}
+
+export function rolesAmong(icons: readonly Activity[]): Roles {
+  const { stores: _stores, ...jobs } = mapValues(USUAL, (usual, job) =>
+    union(packagesFor(job, icons), usual),
+  );
+  return {
+    ...jobs,
+    self: LAUNCHER_PACKAGE,
+    homes: [LAUNCHER_PACKAGE, ...jobs.homes],
+    browsers: [packageFor('browsers', icons)],
+  };
 }

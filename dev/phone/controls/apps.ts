@@ -1,5 +1,11 @@
 import type { ProfileKind } from '../../../src/domain/apps/facts';
-import { type InstalledApp, relabel, type ShortcutSpec, toShortcut } from '../android/packages';
+import {
+  type InstalledApp,
+  labelled,
+  relabel,
+  type ShortcutSpec,
+  toShortcut,
+} from '../android/packages';
 import type { ProfileQuirks } from '../android/profiles';
 import type { Engine } from '../engine';
 
@@ -22,7 +28,7 @@ export class AppControls {
   addIcon(packageName: string, label: string): Promise<void> {
     return this.change(packageName, (app) => {
       const className = `${packageName}.Icon${app.activities.length + 1}Activity`;
-      app.activities = [...app.activities, { packageName, className, label, latinLabel: null }];
+      app.activities = [...app.activities, { packageName, className, ...labelled({ label }) }];
     });
   }
 

@@ -51,6 +51,8 @@ export interface Roles {
   readonly installers: readonly string[];
   readonly keyboards: readonly string[];
   readonly sms: readonly string[];
+  /** The default one only. */
+  readonly browsers: readonly string[];
   readonly calendars: readonly string[];
   readonly maps: readonly string[];
 }

@@ -1,11 +1,10 @@
 import { isForPro, type ProState } from '../../domain/entitlement/entitlement';
 import { type Offer, PRO_PRODUCT_ID } from '../../domain/entitlement/facts';
-import { ok, type Result, refuse } from '../../domain/result';
+import { DONE, ok, type Result, refuse } from '../../domain/result';
 import type { PurchaseUpdate } from '../../ports/billing';
 import type { Launcher } from '../core/context';
 import { memory } from '../core/memory';
 import { toast } from '../screen/requests';
-import { openUrl } from '../web';
 import { isPro, proStateOf } from './pro';
 import { acceptPurchase, askStore, checkPurchases, STORE_UNREACHABLE } from './purchases';
 
@@ -86,6 +85,11 @@ export function restorePro(launcher: Launcher): void {
   });
 }
 
-export function manageSubscription(launcher: Launcher): Result {
-  return openUrl(launcher, SUBSCRIPTIONS_URL);
+/** Play Store takes this address, so a blocked browser does not stand in the way of cancelling. */
+export function manageSubscription({ ports }: Launcher): Result {
+  const opened = ports.device.send({
+    action: 'android.intent.action.VIEW',
+    uri: SUBSCRIPTIONS_URL,
+  });
+  return opened ? DONE : refuse(STORE_UNREACHABLE);
 }

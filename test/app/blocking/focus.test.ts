@@ -78,3 +78,14 @@ test('ending a focus takes ten seconds', async () => {
   expect(user.output().at(-1)).toBe('focus ended');
   expect(await opens(user, INSTAGRAM)).toBe(true);
 });
+
+test('without accessibility, a search or an address does not open a blocked browser', async () => {
+  const user = await startPro({ granted: [] });
+  await user.run('focus 25');
+  for (const line of ['weather', 'example.net']) {
+    await user.run(line);
+    expect(user.overlay()).toMatchObject({ kind: 'block', app: '0:com.android.chrome' });
+    await user.phone.home();
+  }
+  expect(user.phone.inspect.intents()).toEqual([]);
+});
