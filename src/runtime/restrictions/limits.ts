@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference, intersection } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { allowsMore, type Budget, type DailyLimit } from '../../domain/restrictions/limits';
 import type { Restriction } from '../../domain/restrictions/rules';
@@ -6,7 +6,7 @@ import { type Result, refuse } from '../../domain/result';
 import type { Subject } from '../../store/schema/restrictions';
 import type { Launcher } from '../core/context';
 import { hasScreenTime } from '../usage/today';
-import { isRunning } from './inForce';
+import { isRunning, runningOf } from './inForce';
 import { loosen, type OnSaved } from './loosen';
 import { deleteRestrictions, releaseApps } from './records';
 import { appsOfSubject, limitsOf, nextId, type Rule, setSubject, titleOfSubject } from './rules';
@@ -61,7 +61,16 @@ export function removeLimits(
   onSaved: OnSaved,
 ): void {
   const table = launcher.store.tables.limits;
+  // An import, or leaving a group, takes an app's limit away and leaves the app closed.
+  const stranded = difference(
+    intersection(
+      appsOfSubject(launcher, chosen),
+      runningOf(launcher, 'limit').flatMap(({ apps }) => apps),
+    ),
+    limitsOf(launcher).flatMap(({ id, apps }) => (isRunning(launcher, 'limit', id) ? apps : [])),
+  );
   const change = (): void => {
+    releaseApps(launcher, stranded, ({ kind }) => kind === 'limit');
     for (const { id, subject } of limits) {
       setSubject(table, id, subtract(subject, chosen));
       if (table.get(id)) releaseApps(launcher, chosen.apps, isSpentLimit(id));
@@ -69,7 +78,8 @@ export function removeLimits(
     }
   };
   const title = `remove the limit on ${titleOfSubject(launcher, chosen)}`;
-  const freesAnApp = limits.some(({ id }) => isRunning(launcher, 'limit', id));
+  const freesAnApp =
+    stranded.length > 0 || limits.some(({ id }) => isRunning(launcher, 'limit', id));
   loosen(launcher, { freesAnApp, title, confirmLabel: 'Remove', change }, onSaved);
 }
 

@@ -180,3 +180,13 @@ test('a new limit does not inherit what a deleted one had spent', async () => {
   await spend(user, REDDIT, 5);
   expect([user.front(), await opens(user, INSTAGRAM)]).toEqual(['launcher', false]);
 });
+
+test('an app that has left a spent limit is freed by "limit off", and one still in it is not', async () => {
+  const user = await startPro();
+  await user.runAll('group social insta, tiktok', 'limit social 1 open', 'insta');
+  await user.runAll('group social tiktok', 'limit tiktok off');
+  expect(user.overlay()).toBeNull();
+  await user.run('limit insta off');
+  await sitOutCountdown(user);
+  expect([await opens(user, INSTAGRAM), await opens(user, TIKTOK)]).toEqual([true, false]);
+});
