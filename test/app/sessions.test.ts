@@ -242,3 +242,14 @@ test('a reminder that was left unanswered for another app is still there at Home
   await user.phone.home();
   expect(user.overlay()).toBeNull();
 });
+
+test('a reminder that is up does not chase the user into an unknown app', async () => {
+  const user = await inSession({ granted: ['post', 'alarms'] });
+  await user.phone.advance(11 * MINUTE_MS);
+  await user.phone.open(GMAIL);
+  await user.phone.screenOff();
+  await user.phone.unlock();
+  expect(user.front()).toBe(GMAIL);
+  await user.phone.home();
+  expect(user.overlay()).toMatchObject({ kind: 'sessionEnd' });
+});

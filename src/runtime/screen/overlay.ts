@@ -107,12 +107,16 @@ export function interrupt(launcher: Launcher, overlay: Overlay): void {
   current.interruptedArrival = arrival;
   showOverlay(launcher, overlay);
   launcher.ports.screen.comeForward(`${overlay.kind} ${arrival}`);
-  if (overlay.kind === 'block') launcher.spawn('blocking', () => insist(launcher, overlay));
+  if (overlay.kind === 'block')
+    launcher.spawn('blocking', () => insist(launcher, overlay, arrival));
 }
 
-async function insist(launcher: Launcher, overlay: Overlay): Promise<void> {
-  const arrival = arrivalCount(launcher);
-  await launcher.ports.clock.delay(COME_FORWARD_MS);
+async function insist(launcher: Launcher, overlay: Overlay, arrival: number): Promise<void> {
+  // The phone stays awake for this wait, so it ends as soon as anything has come in front.
+  await new Promise<void>((resolve, reject) => {
+    const stop = launcher.subscribe(() => arrivalCount(launcher) !== arrival && resolve());
+    launcher.ports.clock.delay(COME_FORWARD_MS).finally(stop).then(resolve, reject);
+  });
   launcher.reconcile();
   if (overlayOf(launcher) !== overlay || arrivalCount(launcher) !== arrival) return;
   if (launcher.ports.screen.pressHome()) {

@@ -13,7 +13,10 @@ import { closeSession, extendSession } from './answers';
 import { type ReminderAnswer, readReminderAnswer, reminderIdOf, toReminder } from './reminder';
 import { endSession } from './sessions';
 
-const lastLook = memory((): { occasion: string | null } => ({ occasion: null }));
+const lastLook = memory((): { occasion: string | null; wasShown: boolean } => ({
+  occasion: null,
+  wasShown: false,
+}));
 
 export function reconcileSessions(launcher: Launcher, pass: Pass): Outlook {
   const { sessions } = launcher.store.tables;
@@ -61,9 +64,10 @@ function showEnded(launcher: Launcher): void {
   }
   const [first] = waiting;
   if (!first) {
-    lastLook(launcher).occasion = null;
+    Object.assign(lastLook(launcher), { occasion: null, wasShown: false });
   } else if (frontOf(launcher).kind === 'launcher') {
     if (!overlayOf(launcher)) showOverlay(launcher, first);
+    lastLook(launcher).wasShown = true;
   } else {
     const occasion = `${arrivalCount(launcher)} ${waiting.map(({ app }) => app).join()}`;
     if (lastLook(launcher).occasion === occasion) return;
@@ -86,9 +90,10 @@ async function coverOwnApp(launcher: Launcher): Promise<void> {
 }
 
 function seemsInFront(launcher: Launcher, app: AppKey): boolean {
-  return frontOf(launcher).kind === 'unknown'
-    ? launcher.store.values.lastLaunchedApp.get() === app
-    : isInFront(launcher, refOf(app).packageName);
+  if (frontOf(launcher).kind !== 'unknown') return isInFront(launcher, refOf(app).packageName);
+  // Whoever has left a reminder that was already up has gone somewhere else.
+  const { wasShown } = lastLook(launcher);
+  return !wasShown && launcher.store.values.lastLaunchedApp.get() === app;
 }
 
 function waitingOverlays(launcher: Launcher): Extract<Overlay, { kind: 'sessionEnd' }>[] {
