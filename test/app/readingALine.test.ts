@@ -211,3 +211,9 @@ test.each([
 test.each(['？cal', '؟cal'])('%s forces a search', async (line) => {
   expect((await start()).rows(line)).toEqual(['search: cal']);
 });
+
+test.each(['yes', 'no'])('"%s" cancels a reset, and opens no app', async (word) => {
+  const user = await start();
+  await user.run('reset');
+  expect(await user.run(word)).toEqual(['cancelled']);
+});

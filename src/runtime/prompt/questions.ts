@@ -59,14 +59,7 @@ export function askWhich(launcher: Launcher, choices: readonly Choice[]): void {
 
 /** Waits for "yes", typed or tapped. */
 export function askYes(launcher: Launcher, yes: Choice, onNo?: () => void): void {
-  const no: Choice = {
-    text: 'cancel',
-    run() {
-      onNo?.();
-      print(launcher, 'cancelled');
-    },
-  };
-  const answers = new Map(Object.entries({ yes, no }));
+  const answers = new Map(Object.entries({ yes, no: cancelling(launcher, onNo) }));
   question(launcher).answers = answers;
   const items = [...answers].map(([word, choice]) => ({
     text: word,
@@ -77,8 +70,20 @@ export function askYes(launcher: Launcher, yes: Choice, onNo?: () => void): void
 
 /** Waits for a word that has to be typed. */
 export function askToType(launcher: Launcher, word: string, choice: Choice): void {
-  question(launcher).answers = new Map([[word, choice]]);
+  // Otherwise these two would open whichever app they happen to match.
+  const no = cancelling(launcher);
+  question(launcher).answers = new Map(Object.entries({ yes: no, no, [word]: choice }));
   print(launcher, `type "${word}" to confirm`);
+}
+
+function cancelling(launcher: Launcher, onNo?: () => void): Choice {
+  return {
+    text: 'cancel',
+    run() {
+      onNo?.();
+      print(launcher, 'cancelled');
+    },
+  };
 }
 
 function tap(launcher: Launcher, word: string, choice: Choice): void {
