@@ -80,3 +80,11 @@ test('past 500, what a kill left in the shade goes before what came later', asyn
   await user.phone.shade.notifyAll(Array.from({ length: 500 }, () => chat('newer')));
   expect(held(user)).toEqual(Array(500).fill(['newer']));
 });
+
+test('a reminder still comes after exact alarms are taken away, which ends the process', async () => {
+  const user = await start({ granted: ['post', 'alarms'] });
+  await user.run('instagram 3m');
+  await user.phone.revoke('alarms');
+  await user.phone.advance(8 * MINUTE_MS);
+  expect(reminders(user)).toEqual(['3m up']);
+});

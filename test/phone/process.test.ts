@@ -148,3 +148,11 @@ test('advances that overlap add up', async () => {
   await Promise.all([phone.advance(MINUTE_MS), phone.advance(MINUTE_MS)]);
   expect(phone.inspect.wallMs() - fromMs).toBe(2 * MINUTE_MS);
 });
+
+test('signals that come singly keep their order, and each has a wake of its own', async () => {
+  const { phone, takeKinds } = await probedPhone({ conditions: { signalsComeSingly: true } });
+  const { wakes } = phone.inspect.state();
+  await phone.home();
+  expect(takeKinds()).toEqual(['launcherPaused', 'home', 'launcherResumed']);
+  expect(phone.inspect.state().wakes - wakes).toBe(3);
+});

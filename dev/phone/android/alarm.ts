@@ -17,9 +17,11 @@ export class Alarm {
   constructor(private readonly android: Android) {}
 
   set(atTrueMs: number): void {
-    this.android.state.alarm = { atTrueMs, exact: this.android.permissions.isGranted('alarms') };
+    const exact = this.android.permissions.isGranted('alarms');
+    this.android.state.alarm = { atTrueMs, exact };
     this.setBy = this.android.process;
-    this.retryAtMs = Infinity;
+    // The retry stands behind an exact alarm, which goes when its permission does.
+    this.retryAtMs = exact ? atTrueMs + RETRY_DELAY_MS : Infinity;
   }
 
   /** As the Kotlin receivers do. It rings only if the wake ends before setting the alarm. */

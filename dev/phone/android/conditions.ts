@@ -9,6 +9,8 @@ export interface Conditions extends Formats {
   /** Revokes and refuses the accessibility service. */
   advancedProtection: boolean;
   refusesBackgroundStarts: boolean;
+  /** Each signal gets a wake of its own, instead of coming in a batch with its neighbours. */
+  signalsComeSingly: boolean;
   shadeNeedsAccessibility: boolean;
   /** The launcher's attempts to revive a disconnected listener fail. */
   listenerStaysDead: boolean;
@@ -44,6 +46,7 @@ export function newConditions(locale: string, contacts: readonly Contact[]): Con
     airplaneMode: false,
     advancedProtection: false,
     refusesBackgroundStarts: false,
+    signalsComeSingly: false,
     shadeNeedsAccessibility: false,
     listenerStaysDead: false,
     userRefusesPermissions: false,

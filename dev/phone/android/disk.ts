@@ -38,6 +38,14 @@ export class Disk {
     this.statements.clear();
   }
 
+  rows<Row>(sql: string, params: SqlValue[]): Row[] {
+    const statement = this.prepared(sql);
+    const rows: Row[] = [];
+    statement.bind(params);
+    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    return rows;
+  }
+
   rollBack(): void {
     if (!this.inTransaction) return;
     this.inTransaction = false;
@@ -58,11 +66,7 @@ export class Disk {
       },
       getAllSync: <Row>(sql: string, params: SqlValue[]) => {
         this.admit(sql);
-        const statement = this.prepared(sql);
-        const rows: Row[] = [];
-        statement.bind(params);
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
-        return rows;
+        return this.rows<Row>(sql, params);
       },
       withTransactionSync: (task) => {
         this.admit('BEGIN');

@@ -65,7 +65,7 @@ export class Signals {
 
   port(process: Process): SignalsPort {
     return {
-      take: () => this.take(),
+      take: () => (this.android.conditions.signalsComeSingly ? this.takeOne(process) : this.take()),
       onWake: (handler) => {
         process.wakeHandler = handler;
       },
@@ -73,5 +73,13 @@ export class Signals {
         process.muted = new Set(kinds);
       },
     };
+  }
+
+  /** Up to the first signal that is worth a wake. The others have yet to arrive. */
+  private takeOne({ muted }: Process): readonly Signal[] {
+    const all = this.take();
+    const count = all.findIndex(({ kind }) => !muted.has(kind)) + 1 || all.length;
+    for (const signal of all.slice(count)) this.emit(signal);
+    return all.slice(0, count);
   }
 }

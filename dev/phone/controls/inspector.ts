@@ -144,6 +144,11 @@ export class Inspector {
     return counts.reduce((sum, [call, count]) => sum + (call.startsWith(prefix) ? count : 0), 0);
   }
 
+  /** Queries the launcher's database, whether or not the launcher is running. */
+  rows<Row>(sql: string): Row[] {
+    return this.engine.android.disk.rows(sql, []);
+  }
+
   databaseBytes(): Uint8Array {
     return this.engine.android.disk.bytes();
   }
