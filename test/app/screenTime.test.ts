@@ -152,3 +152,16 @@ describe('the app in front', () => {
     expect(user.front()).toBe(packageName);
   });
 });
+
+test.each([0, 30])(
+  'use that ended %i minutes before the date was moved keeps its day',
+  async (minutes) => {
+    const user = await start({ granted });
+    await spend(user, INSTAGRAM, 120);
+    await user.phone.advance(minutes * MINUTE_MS);
+    await user.phone.setClock('2027-03-02T07:58');
+    await spend(user, INSTAGRAM, 7);
+    expect(await todayLine(user)).toBe('today 7 min, 1 open');
+    expect(user.output()).toContainEqual(expect.stringMatching(/^mon .* 2 h$/));
+  },
+);

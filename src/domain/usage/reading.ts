@@ -5,7 +5,7 @@ import { keepFiveWeeks, todayOf, type UsageDays } from './days';
 import type { UsageEvent } from './facts';
 import { type Cursor, type Folded, foldEvents, foldTime } from './fold';
 import { type KindOf, NOTHING_IN_FRONT } from './foreground';
-import { followClock, placeInLog } from './movedClock';
+import { followClock, placeInLog, settleBeforeMove } from './movedClock';
 
 /** How long Android keeps events differs from phone to phone. */
 const LOG_LIFE_MS = { least: 3 * DAY_MS, most: 10 * DAY_MS };
@@ -43,8 +43,13 @@ export function readLog(
   rawEvents: readonly UsageEvent[],
   kindOf: KindOf,
   now: Now,
+  lastShown?: Cursor,
 ): Reading {
-  const { start, unread } = findPlace(ledger, tidy(rawEvents), now);
+  const events = tidy(rawEvents);
+  const { cursor, days } = ledger;
+  const known =
+    cursor && lastShown && settleBeforeMove({ cursor, days }, lastShown, events, kindOf, now);
+  const { start, unread } = findPlace(known ?? ledger, events, now);
   const settledWallMs = now.wallMs - SETTLING_MS;
   const [older, newest] = partition(unread, (event) => event.wallMs <= settledWallMs);
 

@@ -22,7 +22,8 @@ export async function foldNewEvents(launcher: Launcher): Promise<boolean> {
   if (!events || !isWorking(launcher, 'usage')) return false;
   const wasClockMoved = placeInLog(now, launcher.now()) !== now.wallMs;
   if (wasClockMoved || savedLedger(launcher) !== ledger) return foldNewEvents(launcher);
-  keepReading(launcher, readLog(ledger, events, packageKinds(launcher), now));
+  const lastShown = latestUsage(launcher)?.cursor;
+  keepReading(launcher, readLog(ledger, events, packageKinds(launcher), now, lastShown));
   return true;
 }
 
