@@ -196,6 +196,7 @@ test('a number that is not on the list keeps the question open', async () => {
   const user = await start();
   await user.run('pin cal');
   expect(await user.run('3')).toEqual(['choose 1 to 2']);
+  expect(user.rows('2')[0]).toBe('pin Calculator');
   expect(await user.run('٢')).toEqual(['pinned Calculator']);
 });
 
@@ -216,4 +217,9 @@ test.each(['yes', 'no'])('"%s" cancels a reset, and opens no app', async (word) 
   const user = await start();
   await user.run('reset');
   expect(await user.run(word)).toEqual(['cancelled']);
+});
+
+test('a shortcut named in place of an app says whose it is', async () => {
+  const user = await start();
+  expect(await user.run('pause maps home 5')).toEqual(['Maps Home is part of Maps']);
 });

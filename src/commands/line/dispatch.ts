@@ -31,7 +31,7 @@ export function commandRow(launcher: Launcher, command: Command, words: Words): 
     return { ...row, text, completion, run: () => print(launcher, ...usages) };
   }
 
-  const run = (): void => carryOut(launcher, read);
+  const run = (): void => carryOut(launcher, command, read);
   const { reading } = read;
   if (reading.kind === 'refused') return { ...row, text: reading.reply.text, run };
   if (reading.kind !== 'value') return { ...row, text: words.slice(0), note: 'choose which', run };
@@ -58,7 +58,7 @@ function closedGate(
   return needs && !isWorking(launcher, needs) ? permissionLine(launcher, needs) : null;
 }
 
-function carryOut(launcher: Launcher, { form, reading }: FormReading): void {
+function carryOut(launcher: Launcher, command: Command, { form, reading }: FormReading): void {
   if (reading.kind === 'value') {
     attempt(launcher, () => form.run(launcher, ...reading.value));
   } else if (reading.kind === 'refused') {
@@ -66,9 +66,10 @@ function carryOut(launcher: Launcher, { form, reading }: FormReading): void {
   } else if (reading.kind === 'ambiguous') {
     askWhich(
       launcher,
+      command.name,
       reading.options.map((option) => ({
         text: option.text,
-        run: () => carryOut(launcher, { form, reading: option.read() }),
+        run: () => carryOut(launcher, command, { form, reading: option.read() }),
       })),
     );
   }

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 import { type Entry, isShortcut } from '../../domain/apps/entries';
-import { entryOfApp } from '../../runtime/apps/catalog';
+import { entryOfApp, titleOf } from '../../runtime/apps/catalog';
 import { hiddenApps } from '../../runtime/apps/choices';
 import { type Found, findEntries } from '../../runtime/apps/search';
 import type { Launcher } from '../../runtime/core/context';
@@ -44,7 +44,7 @@ export function entry({ wholeApp, likely }: EntryOptions): Param<Entry> {
         ? uniqBy(best, ({ app }) => app).map((icon) => entryOfApp(launcher, icon.app) ?? icon)
         : best;
       const [first, second] = entries;
-      if (!first) return refused(`no app: ${text}`);
+      if (!first) return refused(whyNoFit(launcher, text));
       if (!second) return valueOf(first);
       // A title spelt out is no prefix: "Outlook" is not also "Outlook [w]".
       const spelt = entries.find(({ title }) => title.toLowerCase() === text.toLowerCase());
@@ -57,6 +57,13 @@ export function entry({ wholeApp, likely }: EntryOptions): Param<Entry> {
       return entries?.map(({ title }) => title) ?? [];
     },
   };
+}
+
+/** A shortcut is turned down where only a whole app will do. */
+function whyNoFit(launcher: Launcher, text: string): string {
+  const [named] = findEntries(launcher, text, 1).filter(isExact);
+  if (!named) return `no app: ${text}`;
+  return `${named.entry.title} is part of ${titleOf(launcher, named.entry.app)}`;
 }
 
 function isExact({ tier }: Found): boolean {

@@ -41,18 +41,16 @@ function askAgain(launcher: Launcher, answers: ReadonlyMap<string, Choice>): Cho
   };
 }
 
-/** Lists the choices numbered, and takes a number or a tap. */
-export function askWhich(launcher: Launcher, choices: readonly Choice[]): void {
-  const answers = new Map(
-    choices.slice(0, MAX_CHOICES).map((choice, index) => [String(index + 1), choice]),
-  );
+/** Lists the choices numbered, and takes a number or a tap. `verb` is what happens to the one chosen. */
+export function askWhich(launcher: Launcher, verb: string, choices: readonly Choice[]): void {
+  const answers = new Map<string, Choice>();
+  const lines = choices.slice(0, MAX_CHOICES).map((choice, index): Line => {
+    const number = String(index + 1);
+    const answer = { ...choice, text: `${verb} ${choice.text}` };
+    answers.set(number, answer);
+    return { text: `${number}. ${choice.text}`, onTap: () => tap(launcher, number, answer) };
+  });
   question(launcher).answers = answers;
-  const lines = [...answers].map(
-    ([number, choice]): Line => ({
-      text: `${number}. ${choice.text}`,
-      onTap: () => tap(launcher, number, choice),
-    }),
-  );
   const unlisted = choices.length - answers.size;
   print(launcher, ...lines, ...(unlisted > 0 ? [`and ${unlisted} more: type more letters`] : []));
 }
