@@ -223,3 +223,8 @@ test('a shortcut named in place of an app says whose it is', async () => {
   const user = await start();
   expect(await user.run('pause maps home 5')).toEqual(['Maps Home is part of Maps']);
 });
+
+test("the number in an app's name is not offered as minutes", async () => {
+  const user = await start({ apps: [app('Office 365')] });
+  expect(user.rows('office 36')).toEqual(['Office 365', 'search: office 36']);
+});

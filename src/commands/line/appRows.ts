@@ -1,4 +1,5 @@
 import type { Entry } from '../../domain/apps/entries';
+import { fold } from '../../domain/matching/fold';
 import type { Tier } from '../../domain/matching/matcher';
 import { MAX_SESSION_MS } from '../../domain/sessions/lengths';
 import { choicesOf } from '../../runtime/apps/choices';
@@ -59,6 +60,8 @@ function unitRows(launcher: Launcher, words: Words): AppRow[] {
   if (words.count < 2 || !/^\d{1,3}m$/.test(minutes)) return [];
   const [best] = appRows(launcher, words.slice(0, words.count - 1));
   if (!best || best.tier === 'loose') return [];
+  // The number in "office 365" is part of the name.
+  if (fold(best.entry.label).includes(fold(words.slice(0)))) return [];
   const completion = `${best.text} ${minutes}`;
   return [{ ...best, text: `${completion} …`, completion, run: undefined }];
 }

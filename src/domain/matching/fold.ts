@@ -42,6 +42,11 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   ŧ: 't',
   þ: 'th',
   ς: 'σ',
+  // Arabic and Persian keyboards differ in these, and people type either.
+  ة: 'ه',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
