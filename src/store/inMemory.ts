@@ -29,20 +29,23 @@ export function tableInMemory(
   const read = (): Map<string, object> =>
     new Map(tiny.getRowIds(name).map((id) => [id, tiny.getRow(name, id)]));
   const all = (): Map<string, object> => snapshotOf(snapshots, definition, read);
-  const put = (id: string, row: Row | null): unknown =>
+  const put = (id: string, row?: Row): unknown =>
     row ? tiny.setRow(name, id, row) : tiny.delRow(name, id);
-  function write(id: string, row: Row | null): void {
-    const old = tiny.hasRow(name, id) ? tiny.getRow(name, id) : null;
+  const readOne = (id: string): Row | undefined =>
+    tiny.hasRow(name, id) ? tiny.getRow(name, id) : undefined;
+  function write(id: string, row?: Row): void {
+    const old = readOne(id);
     undoLog.push(() => put(id, old));
     put(id, row);
     snapshots.delete(definition);
   }
   return {
     all,
-    get: (id) => all().get(id),
+    // Between the writes of one change, a new snapshot for each read would take quadratic time.
+    get: (id) => (undoLog.length > 0 ? readOne(id) : all().get(id)),
     ids: () => tiny.getRowIds(name),
     set: (id, row) => write(definition.id.parse(id), definition.row.parse(row) as Row),
-    delete: (id) => write(id, null),
+    delete: (id) => write(id),
   };
 }
 

@@ -30,6 +30,19 @@ async function showApp(options) {
   };
 }
 
+test('a keystroke renders neither the output, the pins nor the status line', async () => {
+  const { run } = await showApp({ pro: true });
+  await run('pin calendar');
+  await run('block reddit 1h');
+  // A render gives a view new props, even where they are equal.
+  const propsOf = (testID) => screen.getByTestId(testID, { includeHiddenElements: true }).props;
+  const before = ['output', 'pin-0', 'status', 'prompt'].map((id) => [id, propsOf(id)]);
+
+  for (const line of ['c', 'ca', '']) fireEvent.changeText(screen.getByTestId('prompt'), line);
+  const rendered = before.filter(([id, props]) => propsOf(id) !== props).map(([id]) => id);
+  expect(rendered).toEqual(['prompt']);
+});
+
 test('every page of Settings opens, and Back returns from it', async () => {
   const { run, press, back } = await showApp({ pro: true, granted: ['listener', 'post'] });
   await run('settings');

@@ -55,6 +55,11 @@
   visibility: hidden;
 }
 
+/* As on Android, moving a scroll view does not redraw what is in it. */
+.frame-launcher [role="log"] > * {
+  contain: content;
+}
+
 /* Android's own surfaces look unlike the launcher, so that nobody takes one for the other. */
 .system {
   box-sizing: border-box;

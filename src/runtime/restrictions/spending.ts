@@ -15,7 +15,7 @@ import { derived, memory } from '../core/memory';
 import { frontOf, isInFront } from '../screen/front';
 import { latestUsage } from '../usage/ledger';
 import { ensureFreshUsage } from '../usage/read';
-import { usageToday } from '../usage/today';
+import { usageNow } from '../usage/today';
 import { addRestriction } from './records';
 import { areRulesAwake, limitsOf } from './rules';
 
@@ -54,9 +54,10 @@ export function watchLimits(launcher: Launcher, now: Now): Outlook {
 
 /** The least that any of these limits has left. Without usage access, nothing is known. */
 export function leftToday(launcher: Launcher, limits: readonly DailyLimit[]): Budget {
+  const usageOf = usageNow(launcher);
   return tightest(
     limits.flatMap((limit) => {
-      const use = usageToday(launcher, limit.apps);
+      const use = usageOf(limit.apps);
       return use ? [remainderOf(limit, use)] : [];
     }),
   );
@@ -65,8 +66,9 @@ export function leftToday(launcher: Launcher, limits: readonly DailyLimit[]): Bu
 function closeSpent(launcher: Launcher, limits: readonly DailyLimit[], now: Now): void {
   // In doubt, the last allowed open is not cut short.
   const isFrontUnknown = frontOf(launcher).kind === 'unknown';
+  const usageOf = usageNow(launcher);
   const spent = limits.filter((limit) => {
-    const use = usageToday(launcher, limit.apps);
+    const use = usageOf(limit.apps);
     return use && isSpent(limit, use, isFrontUnknown || isInUse(launcher, limit));
   });
   if (spent.length === 0) return;

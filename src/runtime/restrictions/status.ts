@@ -1,16 +1,18 @@
 import { maxBy } from 'es-toolkit/array';
 import { RESTRICTION_KINDS, type RestrictionKind } from '../../domain/restrictions/rules';
 import { formatWait } from '../../domain/restrictions/wording';
+import type { Now } from '../../domain/time/now';
 import { titlesOf } from '../apps/catalog';
 import type { Launcher } from '../core/context';
 import { proLine } from '../entitlement/pro';
 import { isWorking, permissionLine, permissionState } from '../permissions';
 import type { Line, Status } from '../prompt/output';
-import { runningOf } from './inForce';
+import { inForceOf } from './inForce';
 import { areRulesAwake, limitsOf, schedulesOf, visible } from './rules';
 
 export function restrictionStatus(launcher: Launcher): Status {
-  const running = RESTRICTION_KINDS.flatMap((kind) => runningLines(launcher, kind));
+  const now = launcher.now();
+  const running = RESTRICTION_KINDS.flatMap((kind) => runningLines(launcher, kind, now));
   // A service that is granted but dead is reported whether or not anything runs.
   const isPartial = running.length > 0 && permissionState(launcher, 'accessibility') === 'denied';
   return {
@@ -20,10 +22,14 @@ export function restrictionStatus(launcher: Launcher): Status {
 }
 
 /** "block 2h left", with the apps as the hint. */
-export function runningLines(launcher: Launcher, kind: RestrictionKind): Line[] {
+export function runningLines(
+  launcher: Launcher,
+  kind: RestrictionKind,
+  now: Now = launcher.now(),
+): Line[] {
   const textFor = (endsAtSteadyMs: number): string =>
-    `${kind} ${formatWait(kind, endsAtSteadyMs - launcher.now().steadyMs)} left`;
-  const running = runningOf(launcher, kind);
+    `${kind} ${formatWait(kind, endsAtSteadyMs - now.steadyMs)} left`;
+  const running = inForceOf(launcher, now).running.filter((each) => each.kind === kind);
   if (kind === 'focus') {
     const longest = maxBy(running, ({ endsAtSteadyMs }) => endsAtSteadyMs);
     return longest ? [{ text: textFor(longest.endsAtSteadyMs) }] : [];

@@ -1,8 +1,7 @@
-import { isEqual } from 'es-toolkit/predicate';
 import { localTime } from '../../domain/time/local';
 import { opensInWeekTo } from '../../domain/usage/week';
 import type { Launcher } from '../core/context';
-import { derived } from '../core/memory';
+import { derived, keptIfEqual } from '../core/memory';
 import { latestUsage } from './ledger';
 
 type Opens = ReadonlyMap<string, number> | null;
@@ -13,6 +12,6 @@ export const opensThisWeek: (launcher: Launcher) => Opens = derived(
   ([latest], launcher, previous: Opens | undefined): Opens => {
     if (!latest) return null;
     const opens = opensInWeekTo(latest.days, localTime(latest.cursor.wallMs, launcher.now().zone));
-    return previous && isEqual(previous, opens) ? previous : opens;
+    return keptIfEqual(previous, opens);
   },
 );

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { type AppUsage, todayOf, type UsageDay, usageOfAll } from '../../domain/usage/days';
 import { foldTime } from '../../domain/usage/fold';
@@ -13,9 +14,17 @@ import { isSpanStillOpen } from './read';
  * It never guesses: after a change of front app it falls short until `ensureFreshUsage` is true.
  */
 export function usageToday(launcher: Launcher, apps: readonly AppKey[]): AppUsage | null {
-  const packageNames = measuredPackages(launcher, apps);
-  if (packageNames.length === 0 || !isWorking(launcher, 'usage')) return null;
-  return usageOfAll(recordOfToday(launcher), packageNames);
+  return usageNow(launcher)(apps);
+}
+
+/** `usageToday` for many lists of apps. Asks Android once, so use it and drop it. */
+export function usageNow(launcher: Launcher): (apps: readonly AppKey[]) => AppUsage | null {
+  const hasAccess = once(() => isWorking(launcher, 'usage'));
+  const today = once(() => recordOfToday(launcher));
+  return (apps) => {
+    const packageNames = measuredPackages(launcher, apps);
+    return packageNames.length > 0 && hasAccess() ? usageOfAll(today(), packageNames) : null;
+  };
 }
 
 /** Android's log covers the personal profile alone. */

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { TYPE } from '../theme/metrics';
@@ -6,9 +6,18 @@ import { useTextScale } from '../theme/textScale';
 import { Shown } from './Shown';
 
 const BLINK_MS = 600;
+const BLOCK = <Block />;
 
 /** The block on an empty line, which blinks with the keyboard up or down. */
-export function Cursor(): ReactNode {
+export const Cursor = memo(function Cursor({ isShown }: { readonly isShown: boolean }): ReactNode {
+  return (
+    <View style={styles.place}>
+      <Shown when={isShown}>{BLOCK}</Shown>
+    </View>
+  );
+});
+
+function Block(): ReactNode {
   const scale = useTextScale();
   const isStill = useReducedMotion();
   const [isLit, setIsLit] = useState(true);
@@ -41,6 +50,7 @@ function useReducedMotion(): boolean {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  place: { position: 'absolute', pointerEvents: 'none' },
   cell: (scale: number, colour: 'ground' | 'ink') => ({
     width: TYPE.body.fontSize * 0.6 * scale,
     height: TYPE.body.fontSize * 1.4 * scale,

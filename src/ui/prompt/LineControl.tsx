@@ -6,11 +6,19 @@ import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { SPACE } from '../theme/metrics';
 import { useLauncher } from '../useLauncher';
+import { Shown } from './Shown';
 
 interface Props {
   readonly hasText: boolean;
   readonly onClear: () => void;
 }
+
+const CLEAR = <Text tone="dim">×</Text>;
+const MIC = (
+  <Text size="small" tone="dim">
+    mic
+  </Text>
+);
 
 /** Beside the prompt: voice input for an empty line, and otherwise a way to empty it. */
 export const LineControl = memo(function LineControl({ hasText, onClear }: Props): ReactNode {
@@ -21,9 +29,8 @@ export const LineControl = memo(function LineControl({ hasText, onClear }: Props
       onPress={hasText ? onClear : () => attempt(launcher, () => listen(launcher))}
       style={styles.control}
     >
-      <Text size={hasText ? 'body' : 'small'} tone="dim">
-        {hasText ? '×' : 'mic'}
-      </Text>
+      <Shown when={hasText}>{CLEAR}</Shown>
+      <Shown when={!hasText}>{MIC}</Shown>
     </Touchable>
   );
 });

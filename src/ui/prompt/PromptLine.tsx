@@ -8,7 +8,7 @@ import { earlierLines } from '../../runtime/prompt/output';
 import { Input } from '../kit/Input';
 import { Text } from '../kit/Text';
 import { useBack } from '../kit/useBack';
-import { SPACE, TOUCH_DP } from '../theme/metrics';
+import { SPACE } from '../theme/metrics';
 import { useTextScale } from '../theme/textScale';
 import { useLauncher } from '../useLauncher';
 import { Cursor } from './Cursor';
@@ -36,7 +36,6 @@ interface Props {
 
 // React skips an element that it has seen before.
 const SIGN = <Text aria-hidden>{'> '}</Text>;
-const CURSOR = <Cursor />;
 
 /** The typed text lives here, so that a keystroke renders only the input and the suggestions. */
 export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: Props): ReactNode {
@@ -85,9 +84,9 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
   return (
     <>
       <Shown when={rows.length === 0}>{children}</Shown>
-      {rows.length > 0 && rows.length >= maxSuggestions - 1 ? <View style={styles.filler} /> : null}
       <Suggestions
         rows={rows}
+        fillsRoom={rows.length > 0 && rows.length >= maxSuggestions - 1}
         onChoose={(row) => fill(choose(launcher, text, row))}
         onHold={(entry) => {
           reset();
@@ -110,9 +109,7 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
             onKeyPress={onKeyPress}
             onSubmitEditing={({ nativeEvent }) => write(submit(launcher, nativeEvent.text))}
           />
-          <View style={styles.cursor}>
-            <Shown when={text === ''}>{CURSOR}</Shown>
-          </View>
+          <Cursor isShown={text === ''} />
         </View>
         <LineControl hasText={text !== ''} onClear={reset} />
       </View>
@@ -121,8 +118,6 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // Takes the last of the output's room, where only a sliver of a line would show.
-  filler: { height: TOUCH_DP * 2, flexShrink: 100 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -131,5 +126,4 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.rule,
   },
   field: { flex: 1, justifyContent: 'center' },
-  cursor: { position: 'absolute', pointerEvents: 'none' },
 }));

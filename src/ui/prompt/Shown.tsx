@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 interface Props {
@@ -10,10 +10,10 @@ interface Props {
 const HIDDEN = { display: 'none' } as const;
 
 /** Hides without unmounting, for what comes and goes with a keystroke and has no time to be built. */
-export function Shown({ when, testID, children }: Props): ReactNode {
+export const Shown = memo(function Shown({ when, testID, children }: Props): ReactNode {
   return (
     <View testID={when ? testID : undefined} style={when ? undefined : HIDDEN}>
       {children}
     </View>
   );
-}
+});

@@ -1,12 +1,13 @@
 import { compact } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { createContext, memo, type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { MAX_SUGGESTIONS, type Suggestion } from '../../commands/line/suggestion';
 import { type Entry, spoken } from '../../domain/apps/entries';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
-import { SPACE } from '../theme/metrics';
+import { SPACE, TOUCH_DP } from '../theme/metrics';
 import { Shown } from './Shown';
 import { useStableHandler } from './useStableHandler';
 
@@ -17,12 +18,14 @@ const Rows = createContext<readonly Suggestion[]>([]);
 
 interface Props {
   readonly rows: readonly Suggestion[];
+  /** They leave the output so little room that only a sliver of a line would show. */
+  readonly fillsRoom: boolean;
   readonly onChoose: (row: Suggestion) => void;
   readonly onHold: (entry: Entry) => void;
 }
 
 /** Six slots are built once. A keystroke changes only their words, and which of them show. */
-export function Suggestions({ rows, onChoose, onHold }: Props): ReactNode {
+export function Suggestions({ rows, fillsRoom, onChoose, onHold }: Props): ReactNode {
   const press = useStableHandler((place: number, isLong: boolean) => {
     const row = rows[place];
     if (isLong && row?.entry) onHold(row.entry);
@@ -31,10 +34,15 @@ export function Suggestions({ rows, onChoose, onHold }: Props): ReactNode {
 
   return (
     <Rows value={rows}>
+      <Filler isShown={fillsRoom} />
       {PLACES.map((place) => (
-        <Shown key={place} when={place < rows.length} testID={`suggestion-${place}`}>
-          <Slot place={place} spokenAs={spokenIfUnlike(rows[place])} onPress={press} />
-        </Shown>
+        <Slot
+          key={place}
+          place={place}
+          isShown={place < rows.length}
+          spokenAs={spokenIfUnlike(rows[place])}
+          onPress={press}
+        />
       ))}
     </Rows>
   );
@@ -45,13 +53,34 @@ function spokenIfUnlike(row: Suggestion | undefined): string | undefined {
   return spoken(written) === written ? undefined : spoken(written);
 }
 
-interface SlotProps {
+const Filler = memo(function Filler({ isShown }: { readonly isShown: boolean }): ReactNode {
+  return (
+    <View style={styles.filler}>
+      <Shown when={isShown}>
+        <View style={styles.filling} />
+      </Shown>
+    </View>
+  );
+});
+
+interface RowProps {
   readonly place: number;
   readonly spokenAs: string | undefined;
   readonly onPress: (place: number, isLong: boolean) => void;
 }
 
-const Slot = memo(function Slot({ place, spokenAs, onPress }: SlotProps): ReactNode {
+const Slot = memo(function Slot({
+  isShown,
+  ...row
+}: RowProps & { readonly isShown: boolean }): ReactNode {
+  return (
+    <Shown when={isShown} testID={`suggestion-${row.place}`}>
+      <Row {...row} />
+    </Shown>
+  );
+});
+
+const Row = memo(function Row({ place, spokenAs, onPress }: RowProps): ReactNode {
   const isTop = place === 0;
   return (
     <Touchable
@@ -82,6 +111,8 @@ function Words({
 }
 
 const styles = StyleSheet.create({
+  filler: { flexShrink: 100, overflow: 'hidden' },
+  filling: { height: TOUCH_DP * 2 },
   slot: (isTop: boolean) => ({
     flexDirection: 'row',
     flexWrap: isTop ? 'wrap' : 'nowrap',
