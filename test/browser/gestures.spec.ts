@@ -25,7 +25,8 @@ test('a swipe up asks for an app, and then opens it through its pause', async ({
 test('the space beside the pins is empty space', async ({ page, phone, prompt }) => {
   await prompt.run('pin maps');
   await page.getByRole('button', { name: 'Put the keyboard away' }).click();
-  await prompt.pin(0).hover();
+  // Above the keyboard a pin is as wide as its column.
+  await expect.poll(async () => (await prompt.pin(0).boundingBox())?.width).toBeLessThan(280);
   const pin = await prompt.pin(0).boundingBox();
   await page.mouse.dblclick(pin.x + 280, pin.y + pin.height / 2);
   await expect.poll(async () => (await phone.state()).front).toBeNull();
