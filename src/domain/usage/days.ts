@@ -28,7 +28,7 @@ export type UsageDays = Readonly<Record<string, UsageDay>>;
 const NO_USAGE: AppUsage = { foregroundMs: 0, opens: 0 };
 export const EMPTY_DAY: UsageDay = { elapsedMs: 0, totalMs: 0, beforeSummaryMs: 0, packages: {} };
 
-function sumUsage(usages: readonly AppUsage[]): AppUsage {
+export function sumUsage(usages: readonly AppUsage[]): AppUsage {
   return {
     foregroundMs: sumBy(usages, (usage) => usage.foregroundMs),
     opens: sumBy(usages, (usage) => usage.opens),

@@ -4,6 +4,7 @@ import type { Launcher, Outlook, Pass } from '../core/context';
 import { isPro } from '../entitlement/pro';
 import { enforce } from './enforce';
 import { inForceOf } from './inForce';
+import { noteDateLeft } from './limitDay';
 import { deleteRestrictions, detachWindows } from './records';
 import { areRulesAwake, schedulesOf } from './rules';
 import { watchLimits } from './spending';
@@ -12,6 +13,7 @@ export function reconcileRestrictions(launcher: Launcher, pass: Pass): Outlook {
   followPro(launcher);
   const front = enforce(launcher, pass.now);
   deleteExpired(launcher, pass.now);
+  noteDateLeft(launcher, pass);
   const limits = watchLimits(launcher, pass.now);
 
   const { running, boundarySteadyMs } = inForceOf(launcher, pass.now);

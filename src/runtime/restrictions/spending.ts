@@ -15,7 +15,7 @@ import { derived, memory } from '../core/memory';
 import { frontOf, isInFront } from '../screen/front';
 import { latestUsage } from '../usage/ledger';
 import { ensureFreshUsage } from '../usage/read';
-import { usageNow } from '../usage/today';
+import { limitUsageNow } from './limitDay';
 import { addRestriction } from './records';
 import { areRulesAwake, limitsOf } from './rules';
 
@@ -54,7 +54,7 @@ export function watchLimits(launcher: Launcher, now: Now): Outlook {
 
 /** The least that any of these limits has left. Without usage access, nothing is known. */
 export function leftToday(launcher: Launcher, limits: readonly DailyLimit[]): Budget {
-  const usageOf = usageNow(launcher);
+  const usageOf = limitUsageNow(launcher);
   return tightest(
     limits.flatMap((limit) => {
       const use = usageOf(limit.apps);
@@ -66,7 +66,7 @@ export function leftToday(launcher: Launcher, limits: readonly DailyLimit[]): Bu
 function closeSpent(launcher: Launcher, limits: readonly DailyLimit[], now: Now): void {
   // In doubt, the last allowed open is not cut short.
   const isFrontUnknown = frontOf(launcher).kind === 'unknown';
-  const usageOf = usageNow(launcher);
+  const usageOf = limitUsageNow(launcher);
   const spent = limits.filter((limit) => {
     const use = usageOf(limit.apps);
     return use && isSpent(limit, use, isFrontUnknown || isInUse(launcher, limit));

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Budget } from '../../domain/restrictions/limits';
 import { checkRange, RESTRICTION_KINDS } from '../../domain/restrictions/rules';
 import { defineTable, defineValue } from '../definitions';
-import { appKeySchema } from './ids';
+import { appKeySchema, dateKeySchema } from './ids';
 
 /** Counts up, so that it also gives the order in which rules were made. */
 const serialSchema = z.string().check(z.regex(/^\d{1,9}$/));
@@ -58,4 +58,9 @@ export const restrictionValues = {
   detoxApps: defineValue(appsSchema, []),
   /** Whether schedules and limits apply. It trails Pro, so that a pass can tell when Pro lapses. */
   rulesAwake: defineValue(z.boolean(), false),
+  /** Dates that the clock was moved away from. Limits count them until that day really ends. */
+  datesLeft: defineValue(z.object({ dates: z.array(dateKeySchema), endsAtSteadyMs: z.number() }), {
+    dates: [],
+    endsAtSteadyMs: 0,
+  }),
 };

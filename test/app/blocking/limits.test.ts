@@ -190,3 +190,25 @@ test('an app that has left a spent limit is freed by "limit off", and one still 
   await sitOutCountdown(user);
   expect([await opens(user, INSTAGRAM), await opens(user, TIKTOK)]).toEqual([true, false]);
 });
+
+// Going back a day meets the first 20 minutes again tomorrow, under their own date.
+test.each([
+  ['2027-03-02T09:20', 30],
+  ['2027-02-28T09:20', 10],
+])('setting the clock to %s does not refill a limit', async (time, minutesTomorrow) => {
+  const user = await startPro();
+  await user.runAll('limit insta 30m', 'insta');
+  await user.phone.advance(20 * MINUTE_MS);
+  await user.phone.home();
+  await user.phone.setClock(time);
+  await user.phone.reboot();
+  await user.phone.open(INSTAGRAM);
+  await user.phone.advance(10 * MINUTE_MS - 1);
+  expect(user.front()).toBe(INSTAGRAM);
+  await user.phone.advance(1);
+  expect(user.front()).toBe('launcher');
+  await user.phone.advance(15 * HOUR_MS);
+  await user.phone.open(INSTAGRAM);
+  await user.phone.advance(minutesTomorrow * MINUTE_MS - 1);
+  expect(user.front()).toBe(INSTAGRAM);
+});
