@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../src/domain/time/units';
 import { digestTimes } from '../../src/runtime/digest/times';
+import { spend } from '../support/screenTime';
 import { start } from '../support/start';
 import { INSTAGRAM, opens, sitOutCountdown, startPro, status } from './blocking/support';
 import { chat, held, startHolding } from './digest/support';
@@ -87,4 +88,28 @@ test('a reminder still comes after exact alarms are taken away, which ends the p
   await user.phone.revoke('alarms');
   await user.phone.advance(8 * MINUTE_MS);
   expect(reminders(user)).toEqual(['3m up']);
+});
+
+test('Home behind the lock screen does not hide a blocked app that is opened next', async () => {
+  const user = await startPro();
+  const { phone } = user;
+  await user.run('block instagram 5h');
+  await phone.system.disconnect('accessibility');
+  await phone.reboot({ locked: true });
+  await phone.open(INSTAGRAM);
+  await phone.unlock();
+  await phone.system.connect('accessibility');
+  expect(user.front()).toBe('launcher');
+});
+
+test('an import does not count again the visit that ended just before its export', async () => {
+  const user = await start({ granted: ['usage'] });
+  const { phone } = user;
+  await spend(user, INSTAGRAM, 20);
+  await user.run('export');
+  await phone.set({ fileToPick: phone.inspect.savedFiles()[0] });
+  await user.runAll('import', 'yes');
+  expect(await user.run('stats instagram')).toContain('today 20 min, 1 open');
+  await phone.advance(MINUTE_MS);
+  expect(await user.run('stats instagram')).toContain('today 20 min, 1 open');
 });

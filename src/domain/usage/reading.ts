@@ -57,17 +57,21 @@ export function readLog(
     days: ledger.days,
     cursor: cursorAt(unread[0]?.wallMs ?? now.wallMs, now),
   };
-  let folded = ledger.cursor
-    ? foldEvents(origin, older, kindOf, now)
-    : keepFullerDays(foldEvents({ ...origin, days: {} }, older, kindOf, now), ledger.days);
+  const upToNow = (from: Folded): Folded =>
+    foldTime(foldEvents(from, newest, kindOf, now), now.wallMs, now);
+  let folded = foldEvents(ledger.cursor ? origin : { ...origin, days: {} }, older, kindOf, now);
+  const isSpanOpen = folded.cursor.foreground.open.length > 0;
+  if (!ledger.cursor && Object.keys(ledger.days).length > 0) {
+    // Imported days may hold that span already, so nothing is settled until it has ended.
+    if (isSpanOpen)
+      return { settled: ledger, current: keepFullerDays(upToNow(folded), ledger.days) };
+    folded = keepFullerDays(folded, ledger.days);
+  }
   // An open span is not settled: if the battery goes flat, the log never says when it ended.
-  if (folded.cursor.foreground.open.length === 0) folded = foldTime(folded, settledWallMs, now);
+  if (!isSpanOpen) folded = foldTime(folded, settledWallMs, now);
   folded = { ...folded, days: keepFiveWeeks(folded.days, todayOf(now)) };
 
-  return {
-    settled: start || older.length > 0 ? folded : ledger,
-    current: foldTime(foldEvents(folded, newest, kindOf, now), now.wallMs, now),
-  };
+  return { settled: start || older.length > 0 ? folded : ledger, current: upToNow(folded) };
 }
 
 /** `start` is null if the log does not reach back to the cursor: the gap gets no record. */

@@ -57,6 +57,9 @@ function follow(launcher: Launcher, signal: Signal): void {
   const front = frontOf(launcher);
   switch (signal.kind) {
     case 'home':
+      // Behind the lock screen the launcher is not resumed, so no pause would say that it has gone.
+      if (launcher.ports.screen.isUnlocked()) arrive(launcher, { kind: 'launcher' });
+      break;
     case 'launcherResumed':
       arrive(launcher, { kind: 'launcher' });
       break;
