@@ -1,9 +1,11 @@
 import type { User } from '../support/user';
+import { marksIn } from './model/digest';
 
 /** Reads the database file as it is on the phone, whether or not the launcher is running. */
 export class Disk {
   private commitCount = 0;
   private readonly answers = new Map();
+  private lastHeld = { fingerprint: '', ids: [], idByMark: new Map<string, number>() };
 
   constructor(private readonly inspect: User['phone']['inspect']) {}
 
@@ -14,6 +16,19 @@ export class Disk {
     this.commitCount = commitCount;
     if (!this.answers.has(query)) this.answers.set(query, this.inspect.rows(query));
     return this.answers.get(query);
+  }
+
+  /** The held items' ids, oldest first, and the item that has each line. */
+  held() {
+    const fingerprint = JSON.stringify(
+      this.rows('SELECT count(*), sum(id), sum(lastPostedAtMs) FROM held'),
+    );
+    if (fingerprint !== this.lastHeld.fingerprint) {
+      const rows = this.rows(`SELECT id, body -> 'lines' AS lines FROM held ORDER BY id`);
+      const marks = rows.flatMap(({ id, lines }) => marksIn(lines).map((mark) => [mark, id]));
+      this.lastHeld = { fingerprint, ids: rows.map(({ id }) => id), idByMark: new Map(marks) };
+    }
+    return this.lastHeld;
   }
 
   records(collection: string) {

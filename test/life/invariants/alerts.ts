@@ -38,8 +38,8 @@ export const remindersAlertOnce: Invariant = (world, check) => {
 };
 
 export const digestsAlertOnce: Invariant = (world, check) => {
-  const { android, digest, history, phone } = world;
-  digest.followClock(phone.app !== null);
+  const { android, digest, history } = world;
+  digest.followClock(history);
   digest.mayAlert ||= history.mayHaveForgotten(history.moment);
   const held = [...digest.lines.values()].filter(({ place }) => place === 'held');
 

@@ -1,6 +1,6 @@
 import { TITLES } from '../apps';
 import type { Invariant } from './invariant';
-import { heldRows, MAX_HELD } from './notifications';
+import { MAX_HELD } from './notifications';
 
 /** Schedules and limits are left out: there are as many as the user has made. */
 const MAX_ROWS = {
@@ -27,7 +27,7 @@ export const storageStaysBounded: Invariant = (world, check) => {
   const [{ bytes }] = disk.rows(
     'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
   );
-  const heldCount = heldRows(world).length;
+  const heldCount = disk.held().ids.length;
   const isBounded = oversized.length === 0 && bytes <= MAX_FILE_BYTES && heldCount <= MAX_HELD;
   check('after a write', isBounded, { oversized, bytes, heldCount });
   if (heldCount === MAX_HELD) check('with 500 held', true);

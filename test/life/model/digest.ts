@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../../src/domain/time/units';
+import type { History } from './history';
 import type { Time } from './time';
 
 /** A digest time this far ahead was reached by a wrong clock, and counts again when it comes. */
@@ -21,7 +22,7 @@ interface Line {
 
 interface Slot {
   /** The days on which a running launcher has seen this time come round. */
-  seenDays: number[];
+  seen: { day: number; moment?: number }[];
   furthestDay: number;
 }
 
@@ -36,7 +37,8 @@ export class Digest {
   readonly chats = new Map();
   mayAlert = false;
   mustAlert = false;
-  droppedCount = 0;
+  /** Items that went past the limit, and that no summary has owned up to. */
+  untoldDrops = 0;
   private lineCount = 0;
 
   constructor(private readonly time: Time) {}
@@ -58,21 +60,23 @@ export class Digest {
       if (!minutes.includes(minute)) this.slots.delete(minute);
     for (const minute of minutes.filter((each) => !this.slots.has(each))) {
       const day = this.time.lastDayAt(minute);
-      this.slots.set(minute, { seenDays: [day], furthestDay: day });
+      this.slots.set(minute, { seen: [{ day }], furthestDay: day });
     }
   }
 
-  followClock(isLauncherRunning: boolean) {
+  followClock(history: History) {
     for (const [minute, slot] of this.slots) {
       const day = this.time.lastDayAt(minute);
-      slot.seenDays = slot.seenDays.filter(
-        (seen) => seen <= day || this.time.untilMs(seen, minute) <= WRONG_CLOCK_MS,
+      slot.seen = slot.seen.filter(
+        (seen) =>
+          !history.mayHaveForgotten(seen.moment) &&
+          this.time.untilMs(seen.day, minute) <= WRONG_CLOCK_MS,
       );
-      if (slot.seenDays.includes(day)) continue;
+      if (slot.seen.some((seen) => seen.day === day)) continue;
       this.mayAlert = true;
-      if (!isLauncherRunning) continue;
+      if (!history.hasFinishedAPass()) continue;
       this.mustAlert ||= day > slot.furthestDay;
-      slot.seenDays = [...slot.seenDays, day].slice(-DAYS_REMEMBERED);
+      slot.seen = [...slot.seen, { day, moment: history.moment }].slice(-DAYS_REMEMBERED);
       slot.furthestDay = Math.max(day, slot.furthestDay);
     }
   }

@@ -77,6 +77,7 @@ export const dataActions: Actions = {
       const outcome = outcomeOf(await world.type('reset'), /^everything erased/);
       if (outcome === 'refused') return;
       noteDigestTimes(world, outcome, []);
+      digest.untoldDrops = 0;
       for (const line of digest.lines.values()) line.mayGo = line.heldId !== undefined;
       doubtRules(world);
       blocking.release(TITLES, ({ kind }) => kind !== 'detox');
