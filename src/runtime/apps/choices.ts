@@ -6,7 +6,7 @@ import { type AppChoices, DEFAULT_CHOICES } from '../../store/schema/apps';
 import type { Launcher } from '../core/context';
 import { derived, keptIfEqual } from '../core/memory';
 import { save } from '../core/save';
-import { entryOfApp } from './catalog';
+import { allEntries, entryOfApp } from './catalog';
 
 export function choicesOf(launcher: Launcher, app: AppKey): AppChoices {
   return launcher.store.tables.choices.get(app) ?? DEFAULT_CHOICES;
@@ -22,9 +22,10 @@ export const hiddenKeysOf: (launcher: Launcher) => ReadonlySet<AppKey> = derived
     ),
 );
 
-export function hiddenApps(launcher: Launcher): Entry[] {
-  return [...hiddenKeysOf(launcher)].flatMap((app) => entryOfApp(launcher, app) ?? []);
-}
+export const hiddenApps: (launcher: Launcher) => readonly Entry[] = derived(
+  (launcher) => [hiddenKeysOf(launcher), allEntries(launcher)],
+  ([apps], launcher) => [...apps].flatMap((app) => entryOfApp(launcher, app) ?? []),
+);
 
 export function changeChoices(
   launcher: Launcher,
