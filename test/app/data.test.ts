@@ -2,6 +2,8 @@ import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/units';
 import { pinsOf } from '../../src/runtime/apps/pins';
+import { clearHeld, undoClear } from '../../src/runtime/digest/answers';
+import { heldItems } from '../../src/runtime/digest/items';
 import { readExport } from '../../src/store/exportFile';
 import { start } from '../support/start';
 
@@ -229,6 +231,15 @@ describe('reset', () => {
       [],
       false,
     ]);
+  });
+
+  test('cannot be undone through an earlier "Clear all"', async () => {
+    const user = await settledIn();
+    await user.phone.notify({ packageName: INSTAGRAM, title: 'Lunch', text: 'at the pier' });
+    await user.act((launcher) => clearHeld(launcher, heldItems(launcher)));
+    await user.runAll('reset', 'reset');
+    await user.act(undoClear);
+    expect(heldItems(user.launcher)).toEqual([]);
   });
 
   test('does not take Pro from someone who has paid and is offline', async () => {

@@ -1,6 +1,7 @@
 import type { Result } from '../../domain/result';
 import { forgetLaunchCounts } from '../apps/launchCounts';
 import type { Launcher } from '../core/context';
+import { forgetCleared } from '../digest/answers';
 import { forgetExchanges } from '../prompt/output';
 import { eraseUsage } from '../usage/ledger';
 
@@ -24,6 +25,7 @@ export function resetData(launcher: Launcher): Result {
   });
   if (!erased.ok) return erased;
   ports.notices.cancelAll();
+  forgetCleared(launcher);
   forgetExchanges(launcher);
   forgetLaunchCounts(launcher);
   launcher.reconcile();

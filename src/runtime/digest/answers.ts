@@ -50,8 +50,12 @@ export function undoClear(launcher: Launcher): Result {
     for (const item of cleared(launcher).items) putHeld(database, item, item.id);
     dropPastLimit(launcher, database);
   });
-  if (restored.ok) cleared(launcher).items = [];
+  if (restored.ok) forgetCleared(launcher);
   return restored;
+}
+
+export function forgetCleared(launcher: Launcher): void {
+  cleared(launcher).items = [];
 }
 
 function remove(launcher: Launcher, items: readonly HeldItem[]): Result {
