@@ -113,3 +113,21 @@ test('an import does not count again the visit that ended just before its export
   await phone.advance(MINUTE_MS);
   expect(await user.run('stats instagram')).toContain('today 20 min, 1 open');
 });
+
+test('on a full disk, use after the clock is moved goes to the new date', async () => {
+  const user = await start({ granted: ['usage'], expectFaults: true });
+  const { phone } = user;
+  await phone.advance(70 * MINUTE_MS);
+  await phone.set({ diskFull: true });
+  await phone.setClock('2027-02-27T09:00');
+  await spend(user, INSTAGRAM, 20);
+  expect(await user.run('stats instagram')).toContain('today 20 min, 1 open');
+});
+
+test('after a restart, the usage log does not overrule the window of a work app', async () => {
+  const user = await startPro({ conditions: { refusesBackgroundStarts: true } });
+  await user.run('block slack 1h');
+  await user.phone.open(INSTAGRAM);
+  await user.phone.kill();
+  expect(await opens(user, 'com.Slack')).toBe(false);
+});

@@ -5,12 +5,22 @@ import { cursorAt, type Ledger, type Reading } from '../../domain/usage/reading'
 import type { Launcher } from '../core/context';
 import { memory } from '../core/memory';
 
-const cache = memory((): { saved: Ledger | null; current: Folded | null } => ({
-  saved: null,
-  current: null,
-}));
+interface Cache {
+  saved: Ledger | null;
+  /** Only while the disk is behind `saved`, after a failed write. */
+  daysOnDisk: UsageDays | null;
+  current: Folded | null;
+}
 
-/** What is on disk. The days are loaded by the first read of the log, never at start. */
+const cache = memory(
+  (): Cache => ({
+    saved: null,
+    daysOnDisk: null,
+    current: null,
+  }),
+);
+
+/** What is on disk or owed to it. The days are loaded by the first read of the log, never at start. */
 export function savedLedger(launcher: Launcher): Ledger {
   const { tables, values } = launcher.store;
   const cached = cache(launcher);
@@ -30,20 +40,22 @@ export function forgetLatestUsage(launcher: Launcher): void {
   cache(launcher).current = null;
 }
 
-/** If the write fails, the figures still show, and the next read starts from the old cursor. */
+/** If the write fails, reading goes on in memory, and the next write that works makes up for it. */
 export function keepReading(launcher: Launcher, { settled, current }: Reading): void {
   const { usageDays } = launcher.store.tables;
   const before = savedLedger(launcher);
   cache(launcher).current = current;
   if (isEqual(settled.cursor, before.cursor)) return;
+  const onDisk = cache(launcher).daysOnDisk ?? before.days;
   const written = launcher.store.commit(() => {
     launcher.store.values.usageCursor.set(settled.cursor);
-    for (const date of Object.keys(before.days)) if (!settled.days[date]) usageDays.delete(date);
+    for (const date of Object.keys(onDisk)) if (!settled.days[date]) usageDays.delete(date);
     for (const [date, day] of Object.entries(settled.days)) {
-      if (day !== before.days[date]) usageDays.set(date, day);
+      if (day !== onDisk[date]) usageDays.set(date, day);
     }
   });
-  if (written.ok) cache(launcher).saved = settled;
+  cache(launcher).saved = settled;
+  cache(launcher).daysOnDisk = written.ok ? null : onDisk;
 }
 
 /** Inside an import's commit. Where Android's log covers the same day, the fuller one stands. */
@@ -63,5 +75,6 @@ function replace(launcher: Launcher, days: UsageDays, cursor: Cursor | null): vo
   for (const [date, day] of Object.entries(days)) usageDays.set(date, day);
   launcher.store.values.usageCursor.set(cursor);
   cache(launcher).saved = null;
+  cache(launcher).daysOnDisk = null;
   forgetLatestUsage(launcher);
 }

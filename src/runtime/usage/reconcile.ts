@@ -21,7 +21,7 @@ function readIfDue(launcher: Launcher, pass: Pass): number {
   );
   const isOverdue = pass.now.steadyMs >= hourlySteadyMs && !isReadingUsage(launcher);
   if (isOverdue || doubtsFront || pass.saw('launcherResumed', 'clock')) {
-    requestUsageRead(launcher, { doubtsFront });
+    requestUsageRead(launcher);
   }
   return isReadingUsage(launcher) ? Infinity : hourlySteadyMs;
 }
