@@ -15,7 +15,8 @@ function decode(
 ): unknown {
   if (value?.$entries) return new Map(value.$entries);
   if (value?.$base64 === undefined) return value;
-  return Uint8Array.from(atob(value.$base64), (character) => character.charCodeAt(0));
+  const text = atob(value.$base64);
+  return new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
 }
 
 /** Local storage is the only kind that can still be written while a page unloads. */
