@@ -8,11 +8,6 @@ import { isWorking } from '../permissions';
 import { frontOf, noteAppInFront } from '../screen/front';
 import { keepReading, latestUsage, savedLedger } from './ledger';
 
-export interface ReadOptions {
-  /** Window signals were missed, so the log knows best what is in front. */
-  readonly doubtsFront?: boolean;
-}
-
 /** False if Android would not show the log. */
 export async function foldNewEvents(launcher: Launcher): Promise<boolean> {
   const ledger = savedLedger(launcher);
@@ -28,11 +23,11 @@ export async function foldNewEvents(launcher: Launcher): Promise<boolean> {
 }
 
 /** Takes the front app from the latest read, where window signals cannot know better. */
-export function recoverFront(launcher: Launcher, { doubtsFront = false }: ReadOptions): void {
+export function recoverFront(launcher: Launcher): void {
   const { kind } = frontOf(launcher);
   const latest = latestUsage(launcher);
   if (!latest || kind === 'launcher') return;
-  if (kind === 'app' && !doubtsFront && isWorking(launcher, 'accessibility')) return;
+  if (kind === 'app' && isWorking(launcher, 'accessibility')) return;
   const isUnlocked = launcher.ports.screen.isUnlocked();
   const front = packageInFront(latest.cursor.foreground, packageKinds(launcher), isUnlocked);
   if (front !== null && front !== rolesOf(launcher).self) noteAppInFront(launcher, front);

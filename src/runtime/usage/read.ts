@@ -4,7 +4,7 @@ import { contain, recordFault } from '../core/faults';
 import { memory } from '../core/memory';
 import { isWorking } from '../permissions';
 import { arrivalCount } from '../screen/front';
-import { foldNewEvents, type ReadOptions, recoverFront } from './log';
+import { foldNewEvents, recoverFront } from './log';
 
 export const FRESH_MS = SECOND_MS;
 
@@ -30,11 +30,11 @@ const reader = memory(
  * Folds what is new in the usage log, and notes the app that it shows in front. Never rejects:
  * false means that there is no access, or that Android did not answer.
  */
-export function readUsage(launcher: Launcher, options: ReadOptions = {}): Promise<boolean> {
+export function readUsage(launcher: Launcher): Promise<boolean> {
   const state = reader(launcher);
   state.pending += 1;
   state.lastRead = state.lastRead
-    .then(() => readAndStamp(launcher, options))
+    .then(() => readAndStamp(launcher))
     .catch((error: unknown) => {
       recordFault(launcher, 'reading screen time', error);
       return false;
@@ -46,8 +46,8 @@ export function readUsage(launcher: Launcher, options: ReadOptions = {}): Promis
 }
 
 /** For a step: the read starts once this pass is over, and another pass follows it. */
-export function requestUsageRead(launcher: Launcher, options?: ReadOptions): void {
-  const read = readUsage(launcher, options);
+export function requestUsageRead(launcher: Launcher): void {
+  const read = readUsage(launcher);
   launcher.spawn('reading screen time', async () => {
     await read;
   });
@@ -90,13 +90,13 @@ function sceneOf(launcher: Launcher): string {
   return `${arrivalCount(launcher)} ${isUnlocked}`;
 }
 
-async function readAndStamp(launcher: Launcher, options: ReadOptions): Promise<boolean> {
+async function readAndStamp(launcher: Launcher): Promise<boolean> {
   const state = reader(launcher);
   let scene = sceneOf(launcher);
   try {
     const wasRead = isWorking(launcher, 'usage') && (await foldNewEvents(launcher));
     if (wasRead && scene === sceneOf(launcher)) {
-      recoverFront(launcher, options);
+      recoverFront(launcher);
       scene = sceneOf(launcher);
     }
     return wasRead;

@@ -16,11 +16,11 @@ export function reconcileUsage(launcher: Launcher, pass: Pass): Outlook {
 
 function readIfDue(launcher: Launcher, pass: Pass): number {
   const hourlySteadyMs = lastReadSteadyMs(launcher) + HOUR_MS;
-  const doubtsFront = pass.signals.some(
+  const mayHaveMissedWindows = pass.signals.some(
     (signal) => signal.kind === 'service' && signal.service === 'accessibility',
   );
   const isOverdue = pass.now.steadyMs >= hourlySteadyMs && !isReadingUsage(launcher);
-  if (isOverdue || doubtsFront || pass.saw('launcherResumed', 'clock')) {
+  if (isOverdue || mayHaveMissedWindows || pass.saw('launcherResumed', 'clock')) {
     requestUsageRead(launcher);
   }
   return isReadingUsage(launcher) ? Infinity : hourlySteadyMs;
