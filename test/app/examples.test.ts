@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { COMMANDS_PAGE_PATH, commandsPage } from '../../scripts/commandsPage';
 import { suggest } from '../../src/commands/line/suggest';
 import { COMMANDS } from '../../src/commands/registry';
 import { start } from '../support/start';
@@ -24,4 +26,8 @@ test('every command has an example of its own, and a name of its own', () => {
   );
   expect(lacking).toEqual([]);
   expect(new Set(COMMANDS.map(({ name }) => name)).size).toBe(COMMANDS.length);
+});
+
+test('the manual lists the commands as they are; if not, run `npm run docs`', () => {
+  expect(readFileSync(COMMANDS_PAGE_PATH, 'utf8')).toBe(commandsPage());
 });
