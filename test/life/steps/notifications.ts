@@ -60,8 +60,8 @@ export function noteDigestTimes({ digest, disk }: World, outcome: string, minute
   }
 }
 
-function noteRead({ digest }: World, items: unknown) {
-  digest.note(marksIn(JSON.stringify(items)), { mayGo: true, isKnown: true });
+function noteRead({ digest }: World, items: unknown, { mayGo }: { mayGo: boolean }) {
+  digest.note(marksIn(JSON.stringify(items)), { mayGo, isKnown: true });
 }
 
 export const notificationActions: Actions = {
@@ -120,7 +120,7 @@ export const notificationActions: Actions = {
       world.tap((launcher) => {
         const item = heldItems(launcher)[index];
         if (!item) return;
-        noteRead(world, item);
+        noteRead(world, item, { mayGo: true });
         openHeld(launcher, item);
       }),
   },
@@ -139,7 +139,7 @@ export const notificationActions: Actions = {
       if (answer === 'undo' && world.phone.app === shownBy) {
         await world.tap((launcher) => (isRestored = undoClear(launcher).ok));
       }
-      if (!isRestored) noteRead(world, items);
+      noteRead(world, items, { mayGo: !isRestored });
     },
   },
 };
