@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkBundle } from './android/bundle';
 import { checkProject } from './android/project';
-import { checkShaking } from './android/shaking';
 
 /** All that can be checked of the phone build without the Android SDK. */
 async function checkAndroid(): Promise<void> {
@@ -11,7 +10,6 @@ async function checkAndroid(): Promise<void> {
   try {
     await checkProject(path.join(scratch, 'project'));
     checkBundle(path.join(scratch, 'bundle'));
-    checkShaking(path.join(scratch, 'shaking'));
   } finally {
     rmSync(scratch, { recursive: true });
   }

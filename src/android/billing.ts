@@ -1,4 +1,4 @@
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import type * as Iap from 'expo-iap';
 import type { Offer, Purchase } from '../domain/entitlement/facts';
 import { SECOND_MS } from '../domain/time/units';

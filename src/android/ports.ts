@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { requireNativeModule } from 'expo';
 import * as Localization from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';

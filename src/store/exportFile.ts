@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import * as z from 'zod/mini';
 import { ok, type Result, refuse } from '../domain/result';
 import { namedIn, profileOf } from '../domain/transfer/appRecords';

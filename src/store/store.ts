@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createStore, type Store as TinyStore } from 'tinybase/store';
 import { DONE, ok, type Result, refuse } from '../domain/result';
 import type { Database } from '../ports/database';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { AppKey } from '../../domain/apps/keys';
 import { entryOfApp, mayShow, titleOf, titlesOf } from '../../runtime/apps/catalog';
 import type { Launcher } from '../../runtime/core/context';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Launcher } from '../../runtime/core/context';
 import { faultsOf } from '../../runtime/core/faults';
 import {

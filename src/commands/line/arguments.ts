@@ -1,5 +1,7 @@
-import { maxBy, uniq } from 'es-toolkit/array';
-import { range, sumBy } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Launcher } from '../../runtime/core/context';
 import type { Command, Form } from '../command';
 import { gather } from '../params/list';

@@ -1,4 +1,5 @@
-import { partition, uniqBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { isShortcut } from '../../domain/apps/entries';
 import { compact, fold } from '../../domain/matching/fold';
 import type { Launcher } from '../../runtime/core/context';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type Entry, isShortcut } from '../../domain/apps/entries';
 import { entryOfApp, titleOf } from '../../runtime/apps/catalog';
 import { hiddenApps } from '../../runtime/apps/choices';

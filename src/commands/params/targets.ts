@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Entry } from '../../domain/apps/entries';
 import type { AppKey } from '../../domain/apps/keys';
 import { normalizeName } from '../../domain/apps/names';

@@ -1,4 +1,6 @@
-import { difference, groupBy, intersection } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { intersection } from 'es-toolkit/array/intersection';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { decide, type Verdict } from '../../domain/restrictions/decision';
 import { MAX_BLOCK_MS } from '../../domain/restrictions/rules';

@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import type { AppKey } from '../../domain/apps/keys';
 import { MAX_DETOX_MS } from '../../domain/restrictions/rules';
 import { DAY_MS } from '../../domain/time/units';

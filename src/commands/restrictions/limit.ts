@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
 import type { Budget, DailyLimit } from '../../domain/restrictions/limits';
 import { formatBudget } from '../../domain/restrictions/wording';
 import type { Launcher } from '../../runtime/core/context';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Budget } from '../../domain/restrictions/limits';
 import { parseBudget } from '../../domain/restrictions/parseBudget';
 import { checkRange } from '../../domain/restrictions/rules';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { Activity, AppRef, Listing, Profile, ProfileKind, Shortcut } from './facts';
 import { type AppKey, appKeyOf, type EntryId } from './keys';
 

@@ -1,5 +1,6 @@
-import { uniq, uniqWith } from 'es-toolkit/array';
-import { once } from 'es-toolkit/function';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { once } from 'es-toolkit/function/once';
 import { isSameNumber } from '../addresses/phoneNumber';
 import { compact, wordsOf } from '../matching/fold';
 import type { Contact, ContactNumber } from './facts';

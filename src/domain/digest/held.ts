@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import type { AppRef } from '../apps/facts';
 import { type AppKey, appKeyOf } from '../apps/keys';
 import type { Content, Line } from './content';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { fold, tidy } from '../matching/fold';
 import { ok, type Result, refuse } from '../result';
 

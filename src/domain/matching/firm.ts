@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { Match, Searchable, Tier } from './entries';
 import { tidy } from './fold';
 import type { Posting } from './keyIndex';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Entry } from './entries';
 import type { Key } from './keys';
 import { beginsWithSlip, swapAt } from './slips';

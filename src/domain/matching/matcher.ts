@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { type Entry, entriesOf, type Match, type Searchable } from './entries';
 import { rankFirm } from './firm';
 import { compact } from './fold';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import { type AppKey, refOf } from '../apps/keys';
 import { type Now, toSteadyMs, toWallMs } from '../time/now';
 import { DAY_MS } from '../time/units';

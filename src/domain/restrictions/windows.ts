@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import type { DateTime, Zone } from 'luxon';
 import { atMinuteOfDay, localTime, weekdayOf } from '../time/local';
 import { DAY_MS, MINUTE_MS } from '../time/units';

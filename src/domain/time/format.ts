@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import type { Zone } from 'luxon';
 import type { Formats } from './formats';
 import { dateKeyOf, localTime } from './local';

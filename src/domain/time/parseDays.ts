@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { plainPhrase } from '../plainText';
 
 /** Day 0 is Sunday. */

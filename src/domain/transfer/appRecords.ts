@@ -1,5 +1,6 @@
-import { union, uniqBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { union } from 'es-toolkit/array/union';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Budget } from '../restrictions/limits';
 import type { WeeklyHours } from '../restrictions/rules';
 

@@ -1,4 +1,4 @@
-import { mean } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math/mean';
 import type { DateTime } from 'luxon';
 import { dateKeyOf } from '../time/local';
 import type { UsageDay, UsageDays } from './days';

@@ -1,5 +1,5 @@
-import { sumBy } from 'es-toolkit/math';
-import { pick } from 'es-toolkit/object';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { pick } from 'es-toolkit/object/pick';
 import type { DateTime } from 'luxon';
 import { dateKeyOf, localTime } from '../time/local';
 import type { Now } from '../time/now';

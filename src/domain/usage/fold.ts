@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { type Now, toSteadyMs } from '../time/now';
 import type { UsageDays } from './days';
 import type { UsageEvent } from './facts';

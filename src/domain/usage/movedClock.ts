@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit/array';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { dateKeyOf, localTime } from '../time/local';
 import { type Now, toSteadyMs, toWallMs } from '../time/now';
 import { SECOND_MS } from '../time/units';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { type Now, toSteadyMs } from '../time/now';
 import { DAY_MS, SECOND_MS } from '../time/units';
 import { keepFiveWeeks, todayOf, type UsageDays } from './days';

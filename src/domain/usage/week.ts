@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import type { DateTime, Zone } from 'luxon';
 import { atMinuteOfDay, dateKeyOf, localTime, weekdayOf } from '../time/local';
 import { daysUpTo, type UsageDays } from './days';

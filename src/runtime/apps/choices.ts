@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Entry } from '../../domain/apps/entries';
 import type { AppKey } from '../../domain/apps/keys';
 import type { Result } from '../../domain/result';

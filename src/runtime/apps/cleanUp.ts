@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { type AppKey, appOfEntry, refOf } from '../../domain/apps/keys';
 import type { Launcher } from '../core/context';
 import { forgetRestrictedApp, restrictedApps } from '../restrictions/upkeep';

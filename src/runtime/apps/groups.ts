@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { AppKey } from '../../domain/apps/keys';
 import type { Result } from '../../domain/result';
 import type { Launcher } from '../core/context';

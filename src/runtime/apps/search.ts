@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { type Entry, isShortcut, PROFILE_MARKS } from '../../domain/apps/entries';
 import { PROFILE_KINDS } from '../../domain/apps/facts';
 import {

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Launcher } from './context';
 
 /** Declares state that each launcher keeps until its process dies. Created on first use. */

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { AppKey, EntryId } from '../../domain/apps/keys';
 import type { AppRecords } from '../../domain/transfer/appRecords';
 import type { Table } from '../../store/definitions';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { ok, type Result, refuse } from '../../domain/result';
 import { dateKeyOf, localTime } from '../../domain/time/local';
 import { mergeRecords, renameProfiles } from '../../domain/transfer/appRecords';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { type AppKey, appOfEntry, isEntryId } from '../../domain/apps/keys';
 import { type Result, refuse } from '../../domain/result';
 import { mergeRecords, namedIn, renameProfiles } from '../../domain/transfer/appRecords';

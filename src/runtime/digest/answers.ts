@@ -1,4 +1,4 @@
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { appKeyOf } from '../../domain/apps/keys';
 import type { HeldItem } from '../../domain/digest/held';
 import { DONE, type Result, refuse } from '../../domain/result';

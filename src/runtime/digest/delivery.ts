@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { checkSlot } from '../../domain/digest/slots';
 import { summarise } from '../../domain/digest/summary';
 import type { Now } from '../../domain/time/now';

@@ -1,4 +1,8 @@
-import { differenceBy, groupBy, intersectionBy, partition, uniqBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { PostedNotification } from '../../domain/digest/facts';
 import { fateOfGroupSummary, GROUP_SETTLE_MS } from '../../domain/digest/groups';
 import type { Now } from '../../domain/time/now';

@@ -1,4 +1,5 @@
-import { differenceBy, unionBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { MAX_PASSING_WORDS } from '../../domain/digest/words';
 import { fold } from '../../domain/matching/fold';
 import { type Result, refuse } from '../../domain/result';

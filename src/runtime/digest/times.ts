@@ -1,4 +1,5 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { MAX_DIGEST_TIMES } from '../../domain/digest/slots';
 import { type Result, refuse } from '../../domain/result';
 import type { DigestTime } from '../../store/schema/digest';

@@ -1,4 +1,5 @@
-import { intersection, uniq } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { AppKey } from '../../domain/apps/keys';
 import type { Result } from '../../domain/result';
 import { titlesOf } from '../apps/catalog';

@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import type { AppKey } from '../../domain/apps/keys';
 import { names, strictestOn } from '../../domain/restrictions/decision';
 import type { Result } from '../../domain/result';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Result } from '../../domain/result';
 import { allEntries } from '../apps/catalog';
 import type { Launcher } from '../core/context';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { decide, type Verdict } from '../../domain/restrictions/decision';
 import { nextMidnightWallMs } from '../../domain/restrictions/limits';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import type { AppKey } from '../../domain/apps/keys';
 import { nextMidnightWallMs } from '../../domain/restrictions/limits';
 import { type Now, toSteadyMs } from '../../domain/time/now';

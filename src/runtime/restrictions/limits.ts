@@ -1,5 +1,6 @@
-import { difference, intersection } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { allowsMore, type Budget, type DailyLimit } from '../../domain/restrictions/limits';
 import type { Restriction } from '../../domain/restrictions/rules';
 import { type Result, refuse } from '../../domain/result';

@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import type { AppKey } from '../../domain/apps/keys';
 import type { Restriction, Schedule } from '../../domain/restrictions/rules';
 import { windowsFrom } from '../../domain/restrictions/windows';

@@ -1,5 +1,5 @@
-import { partition } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { partition } from 'es-toolkit/array/partition';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { checkRange, type Schedule, type WeeklyHours } from '../../domain/restrictions/rules';
 import { formatHours } from '../../domain/restrictions/wording';
 import type { Result } from '../../domain/result';

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { RESTRICTION_KINDS, type RestrictionKind } from '../../domain/restrictions/rules';
 import { formatWait } from '../../domain/restrictions/wording';
 import type { Now } from '../../domain/time/now';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { showsCallOrAlarm, whyVital } from '../../domain/restrictions/vital';
 import { DONE, type Result, refuse } from '../../domain/result';

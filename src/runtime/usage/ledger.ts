@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { UsageDays } from '../../domain/usage/days';
 import type { Cursor, Folded } from '../../domain/usage/fold';
 import { cursorAt, type Ledger, type Reading } from '../../domain/usage/reading';

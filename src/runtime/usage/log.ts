@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { type KindOf, type PackageKind, packageInFront } from '../../domain/usage/foreground';
 import { placeInLog } from '../../domain/usage/movedClock';
 import { readLog, unreadRange } from '../../domain/usage/reading';

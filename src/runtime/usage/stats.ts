@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { type AppKey, appKeyOf } from '../../domain/apps/keys';
 import { plural } from '../../domain/plural';
 import { formatTime } from '../../domain/time/format';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { type AppKey, refOf } from '../../domain/apps/keys';
 import { type AppUsage, todayOf, type UsageDay, usageOfAll } from '../../domain/usage/days';
 import { foldTime } from '../../domain/usage/fold';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type Entry, spoken } from '../../domain/apps/entries';
 import { findEntries } from '../../runtime/apps/search';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { type Entry, isShortcut } from '../../domain/apps/entries';
 import { allApps, allEntries } from '../../runtime/apps/catalog';
 import type { Launcher } from '../../runtime/core/context';

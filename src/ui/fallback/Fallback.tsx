@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util';
+import { attempt } from 'es-toolkit/util/attempt';
 import { type ReactNode, useState } from 'react';
 // The Unistyles plugin swaps components imported by name for its own, and it may be what failed.
 import * as Native from 'react-native';

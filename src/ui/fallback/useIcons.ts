@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { type Entry, isLocked, toEntries } from '../../domain/apps/entries';

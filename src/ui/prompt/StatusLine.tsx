@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { submit } from '../../commands/line/submit';

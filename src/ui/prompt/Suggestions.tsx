@@ -1,5 +1,5 @@
-import { compact } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 import { createContext, memo, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';

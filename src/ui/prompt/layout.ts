@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Line } from '../../runtime/prompt/output';
 import { SPACE, TOUCH_DP, TYPE } from '../theme/metrics';
 

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { detoxApps, setDetoxApps } from '../../runtime/restrictions/detox';
 import { blockNotes } from '../../runtime/restrictions/gate';

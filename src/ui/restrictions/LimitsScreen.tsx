@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { type ReactNode, useState } from 'react';
 import { parseBudget } from '../../domain/restrictions/parseBudget';
 import { formatBudget } from '../../domain/restrictions/wording';

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactNode, useState } from 'react';
 import { type Entry, spoken } from '../../domain/apps/entries';
 import { titlesOf } from '../../runtime/apps/catalog';

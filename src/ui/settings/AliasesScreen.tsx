@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type ReactNode, useState } from 'react';
 import { checkName } from '../../commands/names';
 import { COMMANDS } from '../../commands/registry';

@@ -1,4 +1,5 @@
-import { sortBy, xor } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactNode, useState } from 'react';
 import { checkName } from '../../commands/names';
 import { COMMANDS } from '../../commands/registry';
