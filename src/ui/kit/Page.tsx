@@ -51,7 +51,7 @@ function Scaffold(props: PageProps): ReactNode {
 export function Page({ children, ...scaffold }: PageProps): ReactNode {
   return (
     <Scaffold {...scaffold}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView focusable keyboardShouldPersistTaps="handled" style={styles.scroller}>
         <View style={styles.content}>{children}</View>
       </ScrollView>
     </Scaffold>
@@ -80,6 +80,8 @@ export function ListPage<T>({
 const styles = StyleSheet.create((theme) => ({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingVertical: SPACE.tight,
     paddingRight: SPACE.small,
@@ -87,7 +89,9 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.rule,
   },
   back: { paddingHorizontal: SPACE.gutter },
-  title: { flex: 1 },
+  // With large text, the action drops beneath rather than squeeze the title.
+  title: { flex: 1, minWidth: '40%' },
+  scroller: { outlineColor: theme.ink, outlineOffset: -2 },
   content: { paddingTop: SPACE.small, paddingBottom: SPACE.section },
   footer: { paddingVertical: SPACE.small, borderTopWidth: 1, borderColor: theme.rule },
 }));
