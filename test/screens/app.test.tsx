@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import { App } from '../../src/ui/App';
 import { Fallback } from '../../src/ui/fallback/Fallback';
 import { start } from '../support/start';
@@ -41,6 +41,32 @@ test('a keystroke renders neither the output, the pins nor the status line', asy
   for (const line of ['c', 'ca', '']) fireEvent.changeText(screen.getByTestId('prompt'), line);
   const rendered = before.filter(([id, props]) => propsOf(id) !== props).map(([id]) => id);
   expect(rendered).toEqual(['prompt']);
+});
+
+test('onboarding leads through its steps to the prompt', async () => {
+  const { user, press } = await showApp({});
+  const { store } = user.launcher;
+  await act(async () => store.record(() => store.values.onboarded.set(false)));
+  await press('next');
+  await press('not now');
+  expect(screen.getByTestId('prompt')).toBeOnTheScreen();
+});
+
+test("a field's error is announced to TalkBack", async () => {
+  const { run, press } = await showApp({ granted: ['listener', 'post'] });
+  await run('settings');
+  for (const name of [/^notification digest/, /^add a time/, 'save']) await press(name);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('not a time of day'),
+  );
+});
+
+test('a right-to-left name leaves the words after it in order', async () => {
+  const { run } = await showApp({
+    apps: [{ packageName: 'org.example.bank', label: 'בנק הפועלים' }],
+  });
+  await run('בנק 10m');
+  expect(screen.getByText('\u200eבנק הפועלים\u200e for 10m')).toBeOnTheScreen();
 });
 
 test('every page of Settings opens, and Back returns from it', async () => {

@@ -31,7 +31,7 @@ export function DigestTimes({ onAdd }: { readonly onAdd: () => void }): ReactNod
         >
           <Button
             kind="plain"
-            label="×"
+            label="✕"
             spoken={`remove ${shown(minuteOfDay)}`}
             onPress={() => toastIfRefused(removeDigestTime(launcher, minuteOfDay))}
           />

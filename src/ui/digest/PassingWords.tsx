@@ -22,7 +22,7 @@ export function PassingWords({ onAdd }: { readonly onAdd: () => void }): ReactNo
         <Row key={word} label={word}>
           <Button
             kind="plain"
-            label="×"
+            label="✕"
             spoken={`remove ${word}`}
             onPress={() => toastIfRefused(removePassingWords(launcher, [word]))}
           />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SPACE } from '../theme/metrics';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends Omit<InputProps, 'style' | 'onFocus' | 'onBlur'> {
   readonly label: string;
@@ -12,6 +13,7 @@ interface Props extends Omit<InputProps, 'style' | 'onFocus' | 'onBlur'> {
 
 export function Field({ label, error, ...props }: Props): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text aria-hidden size="small" tone="dim">
@@ -31,7 +33,7 @@ export function Field({ label, error, ...props }: Props): ReactNode {
           <Text aria-hidden size="small">
             !
           </Text>
-          <Text role="alert" aria-live="polite" size="small" style={styles.reason}>
+          <Text role="alert" size="small" style={styles.reason}>
             {error}
           </Text>
         </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import type { Result } from '../../domain/result';
@@ -16,12 +16,17 @@ const READING_MS = 3_500;
 const DECIDING_MS = 10_000;
 
 export function showToast(message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'line',
     text1: message,
     props: { action },
     visibilityTime: action ? DECIDING_MS : READING_MS,
   });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 /** Shows the reason of a refusal. Returns whether all went well. */
@@ -36,7 +41,7 @@ function renderLine(toast: ToastConfigParams<{ readonly action?: ToastAction }>)
   const { action } = toast.props;
   return (
     <View style={styles.toast}>
-      <Text role="alert" aria-live="polite" tone="ground" style={styles.message}>
+      <Text role="alert" tone="ground" style={styles.message}>
         {toast.text1}
       </Text>
       {action ? (

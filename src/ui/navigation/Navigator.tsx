@@ -12,7 +12,7 @@ import { needsOnboarding } from '../../runtime/onboarding';
 import { isWorking } from '../../runtime/permissions';
 import { dismissOverlay, overlayOf } from '../../runtime/screen/overlay';
 import { type ScreenRequest, takeScreenRequests } from '../../runtime/screen/requests';
-import { showToast } from '../kit/Toasts';
+import { hideToast, showToast } from '../kit/Toasts';
 import { BackClaims } from '../kit/useBack';
 import { Onboarding } from '../onboarding/Onboarding';
 import type { LineHandle } from '../prompt/PromptLine';
@@ -36,6 +36,7 @@ export function Navigator({ launcher }: { readonly launcher: Launcher }): ReactN
         case 'show':
           return navigation.navigate(request.screen, undefined, { pop: true });
         case 'home':
+          hideToast();
           navigation.navigate('Home', undefined, { pop: true });
           return line.current?.reset();
         case 'fill':

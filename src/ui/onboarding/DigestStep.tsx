@@ -27,12 +27,12 @@ export function DigestStep({ onDone }: StepProps): ReactNode {
     </>
   );
   return (
-    <Step title="fewer interruptions" buttons={buttons}>
+    <Step title="a quieter phone" buttons={buttons}>
       <Note size="body" tone="ink">
         Notifications can wait in a digest, which arrives three times a day:
       </Note>
-      <Note size="large" tone="ink">
-        {SUGGESTED_DIGEST_MINUTES.map((minute) => formatTime(minute, formats)).join('\n')}
+      <Note size="body" tone="ink">
+        {SUGGESTED_DIGEST_MINUTES.map((minute) => formatTime(minute, formats)).join(', ')}
       </Note>
       <Note>
         Calls, alarms, texts, one-time codes, your calendar and work apps still come at once.

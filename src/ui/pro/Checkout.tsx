@@ -13,6 +13,7 @@ import { proStateOf } from '../../runtime/entitlement/pro';
 import { Button, ButtonRow } from '../kit/Button';
 import { Note } from '../kit/Note';
 import { Text } from '../kit/Text';
+import { useAnnouncement } from '../kit/useAnnouncement';
 import { useLauncher } from '../useLauncher';
 
 type Subscribed = Exclude<ProState, 'none'>;
@@ -73,9 +74,10 @@ interface StandingProps {
 
 function Standing({ headline, detail, children }: StandingProps): ReactNode {
   const launcher = useLauncher();
+  useAnnouncement(headline);
   return (
     <>
-      <Note role="status" aria-live="polite">
+      <Note role="status">
         <Text>{headline}</Text>
         {`\n${detail}`}
       </Note>

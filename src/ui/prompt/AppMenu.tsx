@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { attempt } from '../../commands/line/attempt';
 import { type Entry, isShortcut, spoken } from '../../domain/apps/entries';
@@ -25,11 +25,12 @@ interface Offer {
 
 interface Props {
   readonly entry: Entry;
+  readonly maxHeightDp: number;
   readonly onClose: () => void;
 }
 
 /** What a long press on an app offers. It takes the pins' place. */
-export function AppMenu({ entry, onClose }: Props): ReactNode {
+export function AppMenu({ entry, maxHeightDp, onClose }: Props): ReactNode {
   const launcher = useLauncher();
   useBack(onClose);
 
@@ -39,19 +40,23 @@ export function AppMenu({ entry, onClose }: Props): ReactNode {
   }
 
   return (
-    <View testID="app-menu" style={styles.menu}>
+    <ScrollView
+      testID="app-menu"
+      keyboardShouldPersistTaps="always"
+      style={styles.menu(maxHeightDp)}
+    >
       <View style={styles.heading}>
         <View accessible role="heading" aria-label={spoken(entry.title)} style={styles.title}>
           <AppTitle entry={entry} size="body" />
         </View>
-        <Button kind="plain" label="×" spoken="close" onPress={onClose} />
+        <Button kind="plain" label="✕" spoken="close" onPress={onClose} />
       </View>
       <ButtonRow>
         {offersFor(launcher, entry).map((offer) => (
           <Button key={offer.label} label={offer.label} onPress={() => take(offer)} />
         ))}
       </ButtonRow>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -80,7 +85,7 @@ function offersFor(launcher: Launcher, entry: Entry): Offer[] {
 }
 
 const styles = StyleSheet.create({
-  menu: { paddingBottom: SPACE.medium },
+  menu: (maxHeight: number) => ({ flexGrow: 0, maxHeight, marginBottom: SPACE.medium }),
   heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.gutter },
   title: { flex: 1 },
 });

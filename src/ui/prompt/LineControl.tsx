@@ -13,7 +13,7 @@ interface Props {
   readonly onClear: () => void;
 }
 
-const CLEAR = <Text tone="dim">×</Text>;
+const CLEAR = <Text tone="dim">✕</Text>;
 const MIC = (
   <Text size="small" tone="dim">
     mic

@@ -8,11 +8,10 @@ import { type LineActions, PrintedLine, spokenLine } from './PrintedLine';
 interface Props extends LineActions {
   readonly lines: readonly OutputLine[];
   readonly reply: readonly OutputLine[];
-  readonly isAbovePins: boolean;
 }
 
 export const Output = memo(function Output(props: Props): ReactNode {
-  const { lines, reply, isAbovePins, ...actions } = props;
+  const { lines, reply, ...actions } = props;
   const scroller = useRef<ScrollView>(null);
   const replyTopDp = useRef(0);
 
@@ -28,34 +27,31 @@ export const Output = memo(function Output(props: Props): ReactNode {
   }, [reply]);
 
   return (
-    <>
-      <ScrollView
-        ref={scroller}
-        testID="output"
-        role="log"
-        aria-label="output"
-        tabIndex={lines.length > 0 ? 0 : -1}
-        keyboardShouldPersistTaps="always"
-        fadingEdgeLength={SPACE.medium}
-        onLayout={showLatest}
-        onContentSizeChange={showLatest}
-        style={styles.output}
-      >
-        {lines.map((line) => (
-          <View
-            key={line.id}
-            onLayout={({ nativeEvent }) => {
-              if (line !== reply[0]) return;
-              replyTopDp.current = nativeEvent.layout.y;
-              showLatest();
-            }}
-          >
-            <PrintedLine line={line} {...actions} />
-          </View>
-        ))}
-      </ScrollView>
-      {isAbovePins && lines.length > 0 ? <View style={styles.rule} /> : null}
-    </>
+    <ScrollView
+      ref={scroller}
+      testID="output"
+      role="log"
+      aria-label="output"
+      tabIndex={lines.length > 0 ? 0 : -1}
+      keyboardShouldPersistTaps="always"
+      fadingEdgeLength={SPACE.medium}
+      onLayout={showLatest}
+      onContentSizeChange={showLatest}
+      style={styles.output}
+    >
+      {lines.map((line) => (
+        <View
+          key={line.id}
+          onLayout={({ nativeEvent }) => {
+            if (line !== reply[0]) return;
+            replyTopDp.current = nativeEvent.layout.y;
+            showLatest();
+          }}
+        >
+          <PrintedLine line={line} {...actions} />
+        </View>
+      ))}
+    </ScrollView>
   );
 });
 
@@ -68,5 +64,4 @@ const styles = StyleSheet.create((theme) => ({
     outlineColor: theme.ink,
     outlineOffset: -2,
   },
-  rule: { height: 1, marginHorizontal: SPACE.gutter, backgroundColor: theme.rule },
 }));

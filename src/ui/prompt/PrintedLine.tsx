@@ -9,6 +9,7 @@ import type { Item, OutputLine } from '../../runtime/prompt/output';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { SPACE } from '../theme/metrics';
+import { inLineOrder } from './inLineOrder';
 
 /** More than a screenful. The rest of a long list is drawn just after. */
 const FIRST_ITEMS = 40;
@@ -35,7 +36,7 @@ export const PrintedLine = memo(function PrintedLine(
         onPress={() => onRecall(text)}
         style={styles.echo}
       >
-        <Text tone="dim" numberOfLines={3}>{`> ${text}`}</Text>
+        <Text tone="dim" numberOfLines={3}>{`> ${inLineOrder(text)}`}</Text>
       </Touchable>
     );
   }
@@ -44,11 +45,11 @@ export const PrintedLine = memo(function PrintedLine(
   const words = (
     <View style={styles.words}>
       <Text tone={items ? 'dim' : 'ink'} style={onTap && !hint ? styles.link : styles.plain}>
-        {text}
+        {inLineOrder(text)}
       </Text>
       {hint ? (
         <Text tone="dim" style={onTap ? styles.link : styles.plain}>
-          {hint}
+          {inLineOrder(hint)}
         </Text>
       ) : null}
     </View>
@@ -85,7 +86,7 @@ function Items(
           onLongPress={entry && (() => onHold(entry))}
           style={styles.item}
         >
-          <Text style={styles.link}>{text}</Text>
+          <Text style={styles.link}>{inLineOrder(text)}</Text>
         </Touchable>
       ))}
     </View>

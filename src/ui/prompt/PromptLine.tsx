@@ -28,6 +28,8 @@ export interface LineHandle {
 interface Props {
   readonly ref: Ref<LineHandle>;
   readonly maxSuggestions: number;
+  /** Whether a line parts it from the output above. */
+  readonly isRuled: boolean;
   readonly onHold: (entry: Entry) => void;
   readonly onChange: () => void;
   /** Shown while there is nothing to suggest. */
@@ -38,7 +40,8 @@ interface Props {
 const SIGN = <Text aria-hidden>{'> '}</Text>;
 
 /** The typed text lives here, so that a keystroke renders only the input and the suggestions. */
-export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: Props): ReactNode {
+export function PromptLine(props: Props): ReactNode {
+  const { ref, maxSuggestions, isRuled, onHold, onChange, children } = props;
   const launcher = useLauncher();
   const hint = useTextScale() > 1 ? '  help' : '  an app, or help';
   const input = useRef<TextInput>(null);
@@ -80,13 +83,15 @@ export function PromptLine({ ref, maxSuggestions, onHold, onChange, children }: 
   const rows = all.filter(
     (_, place) => place === 0 || place < maxSuggestions - 1 || place === all.length - 1,
   );
+  const fillsRoom = rows.length > 0 && rows.length >= maxSuggestions - 1;
 
   return (
     <>
+      {isRuled && !fillsRoom ? <View style={styles.rule} /> : null}
       <Shown when={rows.length === 0}>{children}</Shown>
       <Suggestions
         rows={rows}
-        fillsRoom={rows.length > 0 && rows.length >= maxSuggestions - 1}
+        fillsRoom={fillsRoom}
         onChoose={(row) => fill(choose(launcher, text, row))}
         onHold={(entry) => {
           reset();
@@ -125,5 +130,6 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.rule,
   },
+  rule: { height: 1, marginHorizontal: SPACE.gutter, backgroundColor: theme.rule },
   field: { flex: 1, justifyContent: 'center' },
 }));

@@ -27,9 +27,11 @@ export function PromptScreen({ line }: { readonly line: RefObject<LineHandle | n
   const recall = useCallback((text: string) => line.current?.fill(text), [line]);
   const closeMenu = (): void => setHeld(null);
 
+  const lines = outputLines(launcher);
   const pins = pinsOf(launcher);
   const menuEntry = held && entryById(launcher, held.id);
   const layout = layoutOf({ heightDp, textScale, pinCount: pins.length, reply });
+  const hasClock = !layout.isCramped || (reply.length === 0 && !menuEntry);
 
   return (
     <Screen>
@@ -41,25 +43,29 @@ export function PromptScreen({ line }: { readonly line: RefObject<LineHandle | n
         }
       >
         <GestureArea isMain>
-          <Clock isCompact={layout.isCompact} />
-          <StatusLine isCompact={layout.isCompact} />
+          {hasClock ? (
+            <>
+              <Clock isCompact={layout.isCompact} />
+              <StatusLine isCompact={layout.isCompact} />
+            </>
+          ) : null}
         </GestureArea>
         <Output
           launcher={launcher}
-          lines={outputLines(launcher)}
+          lines={lines}
           reply={reply}
-          isAbovePins={pins.length > 0 || Boolean(menuEntry)}
           onRecall={recall}
           onHold={setHeld}
         />
         <PromptLine
           ref={line}
           maxSuggestions={layout.maxSuggestions}
+          isRuled={lines.length > 0 && (pins.length > 0 || Boolean(menuEntry))}
           onHold={setHeld}
           onChange={closeMenu}
         >
           {menuEntry ? (
-            <AppMenu entry={menuEntry} onClose={closeMenu} />
+            <AppMenu entry={menuEntry} maxHeightDp={layout.menuDp} onClose={closeMenu} />
           ) : (
             <Pins pins={pins} shape={layout.pins} onHold={setHeld} />
           )}

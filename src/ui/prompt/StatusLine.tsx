@@ -8,6 +8,7 @@ import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { SPACE } from '../theme/metrics';
 import { useLauncher } from '../useLauncher';
+import { inLineOrder } from './inLineOrder';
 
 /** Shown only while something runs or cannot work. A tap prints the whole of it. */
 export function StatusLine({ isCompact }: { readonly isCompact: boolean }): ReactNode {
@@ -23,7 +24,7 @@ export function StatusLine({ isCompact }: { readonly isCompact: boolean }): Reac
       style={styles.status}
     >
       <Text size="small" numberOfLines={isCompact ? 1 : 2}>
-        {problems.length > 0 ? `! ${summary}` : summary}
+        {inLineOrder(problems.length > 0 ? `! ${summary}` : summary)}
       </Text>
     </Touchable>
   );

@@ -8,6 +8,7 @@ import { type Entry, spoken } from '../../domain/apps/entries';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { SPACE, TOUCH_DP } from '../theme/metrics';
+import { inLineOrder } from './inLineOrder';
 import { Shown } from './Shown';
 import { useStableHandler } from './useStableHandler';
 
@@ -107,7 +108,7 @@ function Words({
   readonly place: number;
   readonly part: 'text' | 'note';
 }): ReactNode {
-  return useContext(Rows)[place]?.[part];
+  return inLineOrder(useContext(Rows)[place]?.[part] ?? '');
 }
 
 const styles = StyleSheet.create({

@@ -22,9 +22,13 @@ interface Conditions {
 
 export interface PromptLayout {
   readonly isCompact: boolean;
+  /** So few rows fit that the clock must give way to a reply or a menu. */
+  readonly isCramped: boolean;
   /** A strip is one row that scrolls sideways. */
   readonly pins: 'column' | 'twoColumns' | 'strip';
   readonly maxSuggestions: number;
+  /** The most that a long press's menu may take, above the prompt. */
+  readonly menuDp: number;
 }
 
 export function layoutOf({ heightDp, textScale, pinCount, reply }: Conditions): PromptLayout {
@@ -41,5 +45,12 @@ export function layoutOf({ heightDp, textScale, pinCount, reply }: Conditions): 
     return fitsTwice ? 'twoColumns' : 'strip';
   }
 
-  return { isCompact, pins: pins(), maxSuggestions: rowCount - 2 };
+  const isCramped = rowCount <= COMPACT_FRAME_ROWS + 1;
+  return {
+    isCompact,
+    isCramped,
+    pins: pins(),
+    maxSuggestions: rowCount - 2,
+    menuDp: heightDp - 2 * rowDp,
+  };
 }

@@ -49,7 +49,7 @@ export function CollectionPage({ title, hint, members, add, children }: Props): 
           {item.buttons}
           <Button
             kind="plain"
-            label="×"
+            label="✕"
             spoken={`remove ${spoken(item.label)}`}
             onPress={() => drop(item)}
           />

@@ -55,7 +55,7 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
     await tap('decline', 'a switch is greyed out');
     await see('open app info');
     await tap('back', 'next');
-    await see('fewer interruptions');
+    await see('a quieter phone');
     await tap('not now');
     await see('mic');
     await prompt.run('stats', 'focus 25');
@@ -80,6 +80,8 @@ export const TOURS: Record<string, (guide: Guide) => Promise<void>> = {
     }
     await phone.home();
     await prompt.run(`block ${HEBREW.label} 2h`);
+    await see('blocked until');
+    await phone.home();
     await see('2h left');
     for (const [typed, words] of Object.entries({ s: 'search', verk: 'Verkehr', '12*3': '36' })) {
       await prompt.type(typed);
