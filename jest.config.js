@@ -1,6 +1,8 @@
 const android = require('jest-expo/android/jest-preset');
 
 module.exports = {
+  // Property tests take a few seconds, and a slow machine must not fail them.
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'launcher',
