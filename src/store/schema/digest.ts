@@ -2,15 +2,13 @@ import * as z from 'zod/mini';
 import { MAX_DIGEST_TIMES } from '../../domain/digest/slots';
 import { isPassingWord, MAX_PASSING_WORDS } from '../../domain/digest/words';
 import { defineValue } from '../definitions';
-import { countSchema, dateKeySchema } from './ids';
+import { countSchema, dateKeySchema, minuteOfDaySchema } from './ids';
 
 const digestTimeSchema = z.object({
-  minuteOfDay: z.int().check(z.gte(0), z.lt(24 * 60)),
+  minuteOfDay: minuteOfDaySchema,
   enabled: z.boolean(),
 });
 export type DigestTime = z.infer<typeof digestTimeSchema>;
-
-export const digestTables = {};
 
 /** The user's choices. The other values are bookkeeping, which belongs to this phone. */
 export const digestSettingValues = {

@@ -5,3 +5,4 @@ export const appKeySchema = z.custom<AppKey>(isAppKey);
 export const entryIdSchema = z.custom<EntryId>(isEntryId);
 export const dateKeySchema = z.iso.date();
 export const countSchema = z.int().check(z.nonnegative());
+export const minuteOfDaySchema = z.int().check(z.gte(0), z.lt(24 * 60));

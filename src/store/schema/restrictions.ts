@@ -2,12 +2,11 @@ import * as z from 'zod/mini';
 import type { Budget } from '../../domain/restrictions/limits';
 import { checkRange, RESTRICTION_KINDS } from '../../domain/restrictions/rules';
 import { defineTable, defineValue } from '../definitions';
-import { appKeySchema, dateKeySchema } from './ids';
+import { appKeySchema, dateKeySchema, minuteOfDaySchema } from './ids';
 
 /** Counts up, so that it also gives the order in which rules were made. */
 const serialSchema = z.string().check(z.regex(/^\d{1,9}$/));
 const appsSchema = z.readonly(z.array(appKeySchema));
-const minuteOfDaySchema = z.int().check(z.gte(0), z.lt(24 * 60));
 
 /** What a schedule or a limit is about. A group stands for whichever apps it holds at the time. */
 const subjectSchema = z.object({ apps: appsSchema, groups: z.readonly(z.array(z.string())) });

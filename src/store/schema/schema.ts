@@ -1,6 +1,6 @@
 import type { Table, TableDefinition, Value, ValueDefinition } from '../definitions';
 import { appTables, appValues } from './apps';
-import { digestTables, digestValues } from './digest';
+import { digestValues } from './digest';
 import { entitlementValues } from './entitlement';
 import { installationValues } from './installation';
 import { restrictionTables, restrictionValues } from './restrictions';
@@ -15,7 +15,6 @@ export const TABLES = {
   ...appTables,
   ...sessionTables,
   ...usageTables,
-  ...digestTables,
   ...restrictionTables,
 };
 
