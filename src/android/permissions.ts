@@ -1,5 +1,6 @@
 import type { Permission, PermissionsAndroid } from 'react-native';
 import type { NativeModules } from '../../modules/launcher/nativeModules';
+import { appInfoPage } from '../domain/apps/appInfoPage';
 import type { Intent } from '../ports/device';
 import type { PermissionName } from '../ports/permissions';
 
@@ -22,7 +23,7 @@ export async function requestPermission(
   if (await answeredInDialog(native, dialogs, name)) return;
   const packageName = native.LauncherApps.roles().self;
   // Some makers leave pages out of Settings, but every phone has App info.
-  const pages = [settingsPage(name, packageName), appInfo(packageName)];
+  const pages = [settingsPage(name, packageName), appInfoPage(packageName)];
   if (!pages.some((page) => native.LauncherDevice.send(page))) {
     throw new Error('Settings would not open');
   }
@@ -63,10 +64,6 @@ function settingsPage(name: PermissionName, packageName: string): Intent {
       };
     case 'contacts':
     case 'call':
-      return appInfo(packageName);
+      return appInfoPage(packageName);
   }
-}
-
-function appInfo(packageName: string): Intent {
-  return { action: 'android.settings.APPLICATION_DETAILS_SETTINGS', uri: `package:${packageName}` };
 }

@@ -1,3 +1,4 @@
+import { appInfoPage } from '../domain/apps/appInfoPage';
 import { plural } from '../domain/plural';
 import type { Launcher } from './core/context';
 import { digestStatus } from './digest/status';
@@ -21,11 +22,7 @@ export function statusOf(launcher: Launcher): Status {
 export function storageProblems({ store, ports }: Launcher): Line[] {
   if (store.problem) {
     // Android's page for this app is where to update it or clear its storage.
-    const onTap = (): boolean =>
-      ports.device.send({
-        action: 'android.settings.APPLICATION_DETAILS_SETTINGS',
-        uri: `package:${ports.apps.roles().self}`,
-      });
+    const onTap = (): boolean => ports.device.send(appInfoPage(ports.apps.roles().self));
     return [{ text: store.problem, hint: 'it is kept as it is, and apps still open', onTap }];
   }
   if (store.damagedCount === 0) return [];

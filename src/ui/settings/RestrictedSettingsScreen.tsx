@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { appInfoPage } from '../../domain/apps/appInfoPage';
 import { rolesOf } from '../../runtime/apps/roles';
 import { Button, ButtonRow } from '../kit/Button';
 import { Note } from '../kit/Note';
@@ -17,10 +18,7 @@ const STEPS = [
 export function RestrictedSettingsScreen(): ReactNode {
   const launcher = useLauncher();
   const openAppInfo = (): void =>
-    openAndroidSettings(launcher, {
-      action: 'android.settings.APPLICATION_DETAILS_SETTINGS',
-      uri: `package:${rolesOf(launcher).self}`,
-    });
+    openAndroidSettings(launcher, appInfoPage(rolesOf(launcher).self));
 
   return (
     <Page
